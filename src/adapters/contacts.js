@@ -1,0 +1,3 @@
+export function createContacts() {
+  return {};
+}

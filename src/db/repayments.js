@@ -1,0 +1,27 @@
+import { buildSelectList } from './rows';
+
+export const REPAYMENT_COLUMNS = buildSelectList('repayments', [
+  'id',
+  'entryId',
+  'kind',
+  'amountMinor',
+  'currency',
+  'paidOn',
+  'note',
+  'createdAt',
+]);
+
+export function selectRepayment(executor, repaymentId) {
+  return executor.getFirst(`SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE id = ? AND deleted_at IS NULL`, [
+    repaymentId,
+  ]);
+}
+
+/** Returns the live repayments of an entry in payment order. */
+export function selectRepayments(executor, entryId) {
+  return executor.getAll(
+    `SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE entry_id = ? AND deleted_at IS NULL
+     ORDER BY paid_on, created_at, rowid`,
+    [entryId],
+  );
+}

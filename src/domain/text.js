@@ -1,0 +1,36 @@
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+// These letters have no Unicode decomposition, so normalization leaves them unchanged.
+const LETTER_EQUIVALENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
+const LETTERS_WITH_EQUIVALENTS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('')}]`, 'g');
+
+/** Returns the form of `text` that search compares: lower case, without diacritics, with single inner spaces. */
+export function normalizeSearchText(text) {
+  return normalizeLine(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_DIACRITICS, '')
+    .replace(LETTERS_WITH_EQUIVALENTS, (letter) => LETTER_EQUIVALENTS[letter])
+    .normalize('NFC');
+}
+
+/** Trims `text` and collapses each run of whitespace, pasted line breaks included, to one space. */
+export function normalizeLine(text) {
+  return text.replace(/[\s\0]+/g, ' ').trim();
+}
+
+/** Trims multi-line `text`; returns null when it is missing or blank. SQLite bindings truncate text at U+0000. */
+export function normalizeNote(text) {
+  return text?.replace(/\0/g, '').trim() || null;
+}
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+/** Returns the first letter or digit of the first and last word of `name`, or its first code point if it has none. */
+export function getInitials(name) {
+  const words = name.split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : [words[0] ?? name];
+  return outerWords.map((word) => Array.from(word)[0]?.toUpperCase()).join('');
+}
