@@ -1,0 +1,60 @@
+import {
+  getContentProperties,
+  getUnknownProperties,
+  isTombstone,
+  pickProperties,
+  RECORD_SCHEMA_VERSION,
+  toTombstone,
+} from '../domain/sync/records';
+import { buildSelectList } from './rows';
+
+// Converts between rows of the synced tables and the records that sync and backup exchange.
+
+export const TABLES_BY_RECORD_TYPE = {
+  person: 'people',
+  entry: 'entries',
+  repayment: 'repayments',
+  attachment: 'attachments',
+};
+
+/** Matches any id of a JSON array, which is bound as one parameter whatever its length. */
+export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
+
+function toRecord(type, { fieldUpdatedAt, unknownFields, ...columns }) {
+  const record = {
+    ...JSON.parse(unknownFields),
+    ...columns,
+    schemaVersion: RECORD_SCHEMA_VERSION,
+    type,
+    fieldUpdatedAt: JSON.parse(fieldUpdatedAt),
+  };
+  return isTombstone(record) ? toTombstone(record, record.deletedAt) : record;
+}
+
+/** Returns the column values that store `record`. A tombstone has none for its content. */
+export function toRowValues(record) {
+  const unknownProperties = getUnknownProperties(record);
+  return {
+    ...pickProperties(record, ['createdAt', 'deletedAt', ...getContentProperties(record.type)]),
+    fieldUpdatedAt: JSON.stringify(record.fieldUpdatedAt),
+    unknownFields: unknownProperties.length > 0 ? JSON.stringify(pickProperties(record, unknownProperties)) : null,
+  };
+}
+
+async function selectRecords(executor, type, clauses, params) {
+  const table = TABLES_BY_RECORD_TYPE[type];
+  const properties = ['id', 'createdAt', 'deletedAt', 'fieldUpdatedAt', 'unknownFields', ...getContentProperties(type)];
+  const rows = await executor.getAll(`SELECT ${buildSelectList(table, properties)} FROM ${table} ${clauses}`, params);
+  return rows.map((row) => toRecord(type, row));
+}
+
+/** Returns a map from id to record for those of `ids` that are stored. A deleted row gives its tombstone. */
+export async function selectRecordsById(executor, type, ids) {
+  const records = await selectRecords(executor, type, `WHERE id ${IN_ID_LIST}`, [JSON.stringify(ids)]);
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Returns up to `limit` live records in id order that follow `afterId`. */
+export function selectLiveRecordPage(executor, type, { afterId = '', limit }) {
+  return selectRecords(executor, type, 'WHERE id > ? AND deleted_at IS NULL ORDER BY id LIMIT ?', [afterId, limit]);
+}

@@ -1,0 +1,72 @@
+import { mergeRecords } from '../../src/db/recordMerge';
+import { selectLiveRecordPage, selectRecordsById } from '../../src/db/records';
+import { validateRecord } from '../../src/domain/sync/recordValidation';
+import { getEntryDetail, getHomeData } from '../../src/services/entryQueries';
+import { runWriteTransaction } from '../../src/services/writeTransaction';
+import { ATTACHMENT_RECORD, ENTRY_RECORD, PERSON_RECORD, REPAYMENT_RECORD } from '../support/recordFixtures';
+import { createTestContext, createTestEntry } from '../support/testContext';
+
+function mergeInTransaction(appContext, records) {
+  return runWriteTransaction(appContext, (transaction) => mergeRecords(transaction, records), { isLimitExempt: true });
+}
+
+async function getRecord(appContext, { type, id }) {
+  const recordsById = await appContext.database.read((executor) => selectRecordsById(executor, type, [id]));
+  return recordsById.get(id);
+}
+
+test.each([PERSON_RECORD, ENTRY_RECORD, REPAYMENT_RECORD, ATTACHMENT_RECORD])(
+  'reads a merged $type back unchanged, with its unknown properties',
+  async (knownRecord) => {
+    const appContext = await createTestContext();
+    const record = { ...knownRecord, tags: ['holiday'], fieldUpdatedAt: { tags: 2000 } };
+
+    await mergeInTransaction(appContext, [record]);
+
+    expect(await getRecord(appContext, record)).toEqual(record);
+  },
+);
+
+test('reads a locally created entry as a valid record', async () => {
+  const appContext = await createTestContext();
+  await createTestEntry(appContext);
+
+  const [record] = await appContext.database.read((executor) => selectLiveRecordPage(executor, 'entry', { limit: 1 }));
+
+  expect(validateRecord(record)).toEqual({ record });
+});
+
+test('counts a repayment that arrived before its entry', async () => {
+  const appContext = await createTestContext();
+
+  await mergeInTransaction(appContext, [REPAYMENT_RECORD]);
+  await mergeInTransaction(appContext, [ENTRY_RECORD]);
+
+  expect(await getEntryDetail(appContext, 'entry-1')).toMatchObject({ remainingMinor: 3000, status: 'open' });
+});
+
+test('reopens an entry when its repayment arrives deleted', async () => {
+  const appContext = await createTestContext();
+  await mergeInTransaction(appContext, [ENTRY_RECORD, { ...REPAYMENT_RECORD, amountMinor: 5000 }]);
+
+  await mergeInTransaction(appContext, [{ ...REPAYMENT_RECORD, deletedAt: 3000 }]);
+
+  expect(await getEntryDetail(appContext, 'entry-1')).toMatchObject({ remainingMinor: 5000, status: 'open' });
+});
+
+test('makes merged titles and names searchable', async () => {
+  const appContext = await createTestContext();
+
+  await mergeInTransaction(appContext, [ENTRY_RECORD, PERSON_RECORD]);
+
+  expect((await getHomeData(appContext, { searchText: 'zoe concert' })).entries).toMatchObject([{ id: 'entry-1' }]);
+});
+
+test('changes nothing when the same records are merged again', async () => {
+  const appContext = await createTestContext();
+  await mergeInTransaction(appContext, [PERSON_RECORD, ENTRY_RECORD]);
+
+  const counts = await mergeInTransaction(appContext, [PERSON_RECORD, ENTRY_RECORD]);
+
+  expect(counts).toEqual({ added: 0, updated: 0, unchanged: 2 });
+});
