@@ -1,0 +1,10 @@
+/** Returns a Map from each key to its values, in their original order. Hermes lacks `Map.groupBy`. */
+export function groupByKey(values, getKey) {
+  const groups = new Map();
+  for (const value of values) {
+    const key = getKey(value);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(value);
+  }
+  return groups;
+}
