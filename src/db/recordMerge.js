@@ -1,12 +1,13 @@
 import isDeepEqual from 'fast-deep-equal';
+import { getMatchingRepayments } from '../domain/entries';
 import { mergeRecordVersions } from '../domain/sync/merge';
 import { getPhotoPath, isTombstone, RECORD_TYPES } from '../domain/sync/records';
-import { encodeRecord, getContentHash } from '../domain/sync/syncFiles';
 import { normalizeSearchText } from '../domain/text';
 import { getDerivedEntryColumns } from './entries';
 import { IN_ID_LIST, selectRecordsById, TABLES_BY_RECORD_TYPE, toRowValues } from './records';
 import { REPAYMENT_COLUMNS } from './repayments';
 import { insertRow, updateRow } from './rows';
+import { insertReviewCandidate } from './unmatchedRepayments';
 
 function getLocalColumns(record) {
   if (record.type === 'person') return { searchText: normalizeSearchText(record.name) };
@@ -26,15 +27,15 @@ function writeRecord(transaction, record, outcome) {
     ...toRowValues(record),
     ...getLocalColumns(record),
     updatedAt: transaction.now,
-    contentHash: getContentHash(encodeRecord(record)),
+    contentHash: null,
   };
   return outcome === 'added'
     ? insertRow(transaction, table, { ...values, id: record.id })
     : updateRow(transaction, table, record.id, values);
 }
 
-/** The bulk form of `updateDerivedEntryColumns`: it reads with two queries however many `entryIds` there are. */
-async function updateDerivedColumns(transaction, entryIds) {
+/** Recomputes the derived columns of `entryIds` and flags their unmatched repayments, with two reads in all. */
+async function reconcileEntries(transaction, entryIds) {
   const entriesById = await selectRecordsById(transaction, 'entry', entryIds);
   const repaymentsByEntryId = new Map(entryIds.map((entryId) => [entryId, []]));
   const repayments = await transaction.getAll(
@@ -44,8 +45,13 @@ async function updateDerivedColumns(transaction, entryIds) {
   for (const repayment of repayments) repaymentsByEntryId.get(repayment.entryId).push(repayment);
 
   for (const entry of entriesById.values()) {
+    const entryRepayments = repaymentsByEntryId.get(entry.id);
+    const matchingRepayments = getMatchingRepayments(entry, entryRepayments);
+    for (const repayment of entryRepayments) {
+      if (!matchingRepayments.includes(repayment)) await insertReviewCandidate(transaction, repayment.id);
+    }
     if (isTombstone(entry)) continue;
-    await updateRow(transaction, 'entries', entry.id, getDerivedEntryColumns(entry, repaymentsByEntryId.get(entry.id)));
+    await updateRow(transaction, 'entries', entry.id, getDerivedEntryColumns(entry, entryRepayments));
   }
 }
 
@@ -85,6 +91,6 @@ export async function mergeRecords(transaction, records) {
     }
   }
 
-  if (entryIds.size > 0) await updateDerivedColumns(transaction, [...entryIds]);
+  if (entryIds.size > 0) await reconcileEntries(transaction, [...entryIds]);
   return counts;
 }

@@ -20,10 +20,11 @@ export const TABLES_BY_RECORD_TYPE = {
 /** Matches any id of a JSON array, which is bound as one parameter whatever its length. */
 export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
 
-function toRecord(type, { fieldUpdatedAt, unknownFields, ...columns }) {
+function toRecord(type, { fieldUpdatedAt, unknownFields, originalId, ...columns }) {
   const record = {
     ...JSON.parse(unknownFields),
     ...columns,
+    ...(originalId === null ? {} : { originalId }),
     schemaVersion: RECORD_SCHEMA_VERSION,
     type,
     fieldUpdatedAt: JSON.parse(fieldUpdatedAt),

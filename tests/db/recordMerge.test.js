@@ -27,6 +27,14 @@ test.each([PERSON_RECORD, ENTRY_RECORD, REPAYMENT_RECORD, ATTACHMENT_RECORD])(
   },
 );
 
+test('reads back the originalId of a restored record', async () => {
+  const appContext = await createTestContext();
+
+  await mergeInTransaction(appContext, [{ ...ENTRY_RECORD, originalId: 'entry-0' }]);
+
+  expect(await getRecord(appContext, ENTRY_RECORD)).toMatchObject({ originalId: 'entry-0' });
+});
+
 test('reads a locally created entry as a valid record', async () => {
   const appContext = await createTestContext();
   await createTestEntry(appContext);

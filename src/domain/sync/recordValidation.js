@@ -47,7 +47,13 @@ const METADATA_SCHEMAS = {
 
 /** A loose object passes unknown properties through. */
 function createLiveSchema(type, contentSchemas) {
-  return v.looseObject({ ...METADATA_SCHEMAS, type: v.literal(type), deletedAt: v.null(), ...contentSchemas });
+  return v.looseObject({
+    ...METADATA_SCHEMAS,
+    type: v.literal(type),
+    deletedAt: v.null(),
+    originalId: v.optional(idSchema),
+    ...contentSchemas,
+  });
 }
 
 function createEntrySchema(valueSchemas) {

@@ -1,4 +1,5 @@
 import { MUTABLE_FIELDS } from '../fieldTimestamps';
+import { PHOTOS_DIRECTORY } from '../filePaths';
 
 // A record is the form in which sync and backup exchange one row; docs/sync.md specifies it.
 
@@ -7,12 +8,15 @@ export const RECORD_SCHEMA_VERSION = 1;
 /** The properties that every record has. `deletedAt` is null except in a tombstone. */
 export const METADATA_PROPERTIES = ['schemaVersion', 'type', 'id', 'createdAt', 'deletedAt', 'fieldUpdatedAt'];
 
+/** Only a record that a restore brought back has `originalId`: the id of the deleted record that it replaces. */
+const ORIGIN_FIELD = { originalId: ['originalId'] };
+
 /** Each field is one unit of conflict resolution and lists the properties that merge together. */
 export const FIELDS_BY_RECORD_TYPE = {
-  person: MUTABLE_FIELDS.people,
-  entry: MUTABLE_FIELDS.entries,
-  repayment: { value: ['entryId', 'kind', 'amountMinor', 'currency', 'paidOn', 'note'] },
-  attachment: { value: ['entryId', 'kind', 'width', 'height'] },
+  person: { ...MUTABLE_FIELDS.people, ...ORIGIN_FIELD },
+  entry: { ...MUTABLE_FIELDS.entries, ...ORIGIN_FIELD },
+  repayment: { value: ['entryId', 'kind', 'amountMinor', 'currency', 'paidOn', 'note'], ...ORIGIN_FIELD },
+  attachment: { value: ['entryId', 'kind', 'width', 'height'], ...ORIGIN_FIELD },
 };
 
 /** Parents precede their children. */
@@ -47,5 +51,5 @@ export function toTombstone(record, deletedAt) {
 }
 
 export function getPhotoPath(attachmentId) {
-  return `photos/${attachmentId}.jpg`;
+  return `${PHOTOS_DIRECTORY}/${attachmentId}.jpg`;
 }
