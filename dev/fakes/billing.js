@@ -3,6 +3,7 @@ import { AppError } from '../../src/domain/errors';
 const PRICE = '€7.99';
 const TRANSACTION_ID = 'fake-transaction-1';
 const STORAGE_KEY = 'dev.billing.ownsPro';
+const ERROR_CODES_BY_OUTCOME = { cancel: 'billingCancelled', fail: 'purchaseFailed' };
 
 /**
  * An app store that sells Pro at a fixed price. With `storage`, which has AsyncStorage's interface, the purchase
@@ -50,9 +51,8 @@ export function createFakeBilling({ ownsPro = false, storage = null, supportsFam
     async buy() {
       await waitForResponse('buy');
       if (state.ownsPro) return buildEntitlement();
-      if (state.purchaseOutcome === 'fail') {
-        throw new AppError('buy failed: purchaseOutcome is fail', { code: 'purchaseFailed' });
-      }
+      const code = ERROR_CODES_BY_OUTCOME[state.purchaseOutcome];
+      if (code) throw new AppError(`buy failed: purchaseOutcome is ${state.purchaseOutcome}`, { code });
       state.isPending = state.purchaseOutcome === 'pending';
       if (state.purchaseOutcome === 'succeed') await storeOwnership(true);
       return buildEntitlement();
