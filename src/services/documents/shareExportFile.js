@@ -1,0 +1,17 @@
+import { AppError } from '../../domain/errors';
+import { EXPORTS_DIRECTORY } from '../../domain/filePaths';
+
+/** Calls `writeFile` with a path in the exports directory, then opens the share sheet with that file. */
+export async function shareExportFile(appContext, { fileName, mimeType, uti, writeFile }) {
+  const path = `${EXPORTS_DIRECTORY}/${fileName}`;
+  try {
+    await writeFile(path);
+  } catch (cause) {
+    throw new AppError(`writing path ${path} failed`, { code: 'exportNotWritten', cause });
+  }
+  try {
+    await appContext.sharing.shareFile(path, { mimeType, uti, title: fileName });
+  } catch (cause) {
+    throw new AppError(`sharing path ${path} failed`, { code: 'shareSheetFailed', cause });
+  }
+}

@@ -1,0 +1,42 @@
+import { getGreetingName, getItemPhrase, getPurposePhrase } from '../../src/domain/messagePhrases';
+
+test.each([
+  ['Sam', 'Sam'],
+  ['Sam Berg', 'Sam'],
+  ['Anne-Marie O’Neill', 'Anne-Marie'],
+  ['Νίκος 🎸', 'Νίκος'],
+  ['Sam, flatmate', 'Sam'],
+  ['محمد (work)', 'محمد'],
+  ['Aunt May from Leeds', 'Aunt May'],
+  ['Dr. Okafor', 'Dr. Okafor'],
+  ['J Smith', 'J Smith'],
+  ['Tom & Jerry', 'Tom & Jerry'],
+  ['Mum and Dad', 'Mum and Dad'],
+  ['عبد الله', 'عبد الله'],
+])('greets %s as %s', (name, expectedName) => {
+  expect(getGreetingName(name)).toBe(expectedName);
+});
+
+test.each([
+  ['Concert tickets', 'Concert tickets'],
+  ['For pizza', 'pizza'],
+  ['Your half of the rent', 'your half of the rent'],
+  ['Dinner!', 'Dinner'],
+  ['Forest trip', 'Forest trip'],
+  ['???', '???'],
+])('phrases the purpose %s as %s', (title, expectedPhrase) => {
+  expect(getPurposePhrase(title)).toBe(expectedPhrase);
+});
+
+test.each([
+  ['Ladder', 'Ladder', true],
+  ['iPad', 'iPad', true],
+  ['A ladder', 'ladder', true],
+  ['Thermos.', 'Thermos', true],
+  ['My blue tent', 'my blue tent', false],
+  ['The Hobbit', 'The Hobbit', false],
+  ['A Wizard of Earthsea', 'A Wizard of Earthsea', false],
+  ['Dad’s saw', 'Dad’s saw', false],
+])('phrases the item %s as %s with needsDeterminer %s', (title, text, needsDeterminer) => {
+  expect(getItemPhrase(title)).toEqual({ text, needsDeterminer });
+});
