@@ -1,0 +1,52 @@
+import { IS_VISIBLE_PERSON } from './people';
+import { selectRecordsById, TABLES_BY_RECORD_TYPE } from './records';
+
+function getBackupCondition(type) {
+  return type === 'person' ? IS_VISIBLE_PERSON : 'deleted_at IS NULL';
+}
+
+async function selectRecordsOfRows(executor, type, rows) {
+  const ids = rows.map((row) => row.id);
+  const recordsById = await selectRecordsById(executor, type, ids);
+  return ids.map((id) => recordsById.get(id));
+}
+
+/**
+ * Returns `{ records, lastRowId }`: up to `limit` of the records that a backup holds, after `afterRowId`. They are in
+ * insertion order, which decides the order of photos and repayments that were saved together.
+ */
+export async function selectBackupPage(executor, type, { afterRowId, limit }) {
+  const rows = await executor.getAll(
+    `SELECT id, rowid AS rowId FROM ${TABLES_BY_RECORD_TYPE[type]}
+     WHERE rowid > ? AND ${getBackupCondition(type)} ORDER BY rowid LIMIT ?`,
+    [afterRowId, limit],
+  );
+  return { records: await selectRecordsOfRows(executor, type, rows), lastRowId: rows.at(-1)?.rowId };
+}
+
+/** Returns the ids of the deleted people whom a live entry still displays. */
+export async function selectVisibleDeletedPersonIds(executor) {
+  const rows = await executor.getAll(`SELECT id FROM people WHERE deleted_at IS NOT NULL AND ${IS_VISIBLE_PERSON}`);
+  return rows.map((row) => row.id);
+}
+
+/** Returns the live records that a restore brought back. Only their ids have 5 as the UUID version digit. */
+export async function selectRestoredCopies(executor, type) {
+  const rows = await executor.getAll(
+    `SELECT id FROM ${TABLES_BY_RECORD_TYPE[type]} WHERE substr(id, 15, 1) = '5' AND deleted_at IS NULL`,
+  );
+  return selectRecordsOfRows(executor, type, rows);
+}
+
+export async function selectLiveAttachmentIds(executor) {
+  const rows = await executor.getAll('SELECT id FROM attachments WHERE deleted_at IS NULL');
+  return rows.map((row) => row.id);
+}
+
+/** Returns `{ person, entry, repayment, attachment }`, the number of records of each type that a backup holds. */
+export function countBackupRecords(executor) {
+  const columns = Object.entries(TABLES_BY_RECORD_TYPE).map(
+    ([type, table]) => `(SELECT COUNT(*) FROM ${table} WHERE ${getBackupCondition(type)}) AS ${type}`,
+  );
+  return executor.getFirst(`SELECT ${columns}`);
+}

@@ -1,0 +1,128 @@
+import { mergeRecords } from '../../db/recordMerge';
+import { toBackupError } from '../../domain/backup/format';
+import { EXPORTS_DIRECTORY } from '../../domain/filePaths';
+import { getPhotoPath } from '../../domain/sync/records';
+import { runWriteTransaction } from '../writeTransaction';
+import { openBackupArchive } from './backupArchive';
+import { createDeletedRecordList } from './deletedRecordList';
+import { createStepReporter } from './progress';
+import { createRestorePlanner } from './restorePlanner';
+
+const PICKED_FILE_PATH = `${EXPORTS_DIRECTORY}/restore.zip`;
+const INSERTING_OUTCOMES = ['added', 'broughtBack'];
+const WRITING_OUTCOMES = [...INSERTING_OUTCOMES, 'updated'];
+
+/**
+ * Plans the restore of `archive` page by page, and awaits `handlePage(steps, photoSteps)` for each. `photoSteps` are
+ * the attachments whose file is in the backup and not on this device. Returns a summary: `addedCounts` by record type,
+ * `updatedCount`, `invalidRecordCount` and `missingPhotoCount`. `addedCounts.attachment` counts photo files.
+ */
+async function planRestore(executor, { files, archive, selectedKeys }, handlePage) {
+  const planPage = await createRestorePlanner(executor, new Set(selectedKeys));
+  const addedCounts = { person: 0, entry: 0, repayment: 0, attachment: 0 };
+  const summary = { addedCounts, updatedCount: 0, invalidRecordCount: 0, missingPhotoCount: 0 };
+
+  for (const page of archive.pages) {
+    const { records, invalidRecordCount } = await archive.readPage(page);
+    const steps = await planPage(page.type, records);
+    const photoSteps = [];
+    summary.invalidRecordCount += invalidRecordCount;
+
+    for (const step of steps.filter(({ outcome }) => outcome === 'unchanged' || WRITING_OUTCOMES.includes(outcome))) {
+      const { outcome, record, sourceId } = step;
+      const isInserted = INSERTING_OUTCOMES.includes(outcome);
+      const needsFile = record.type === 'attachment' && !(await files.exists(getPhotoPath(record.id)));
+      const hasFile = needsFile && archive.hasPhoto(sourceId);
+      if (hasFile) photoSteps.push(step);
+      if (needsFile && !hasFile && isInserted) summary.missingPhotoCount += 1;
+      if (isInserted || hasFile) addedCounts[record.type] += 1;
+      if (outcome === 'updated') summary.updatedCount += 1;
+    }
+    await handlePage(steps, photoSteps);
+  }
+  return summary;
+}
+
+/** Shows the file picker and keeps the chosen file for `previewRestore`. Returns its name, or null if cancelled. */
+export async function pickBackupFile({ files }) {
+  try {
+    const pickedFile = await files.pickFile();
+    if (pickedFile) await files.importFile(pickedFile.sourceUri, PICKED_FILE_PATH);
+    return pickedFile?.name ?? null;
+  } catch (error) {
+    throw toBackupError('backupUnreadable', error);
+  }
+}
+
+export function discardPickedFile({ files }) {
+  return files.removeFile(PICKED_FILE_PATH);
+}
+
+/**
+ * Validates the picked file and describes what restoring it would do, without writing. Returns the summary of
+ * `planRestore` with the backup's `createdAt` and the `deletedRecords` that can be brought back.
+ */
+export async function previewRestore(appContext, progressOptions = {}) {
+  const { files, database } = appContext;
+  try {
+    const archive = await openBackupArchive(files, PICKED_FILE_PATH);
+    const reportStep = createStepReporter(archive.pages.length, progressOptions);
+    return await database.read(async (executor) => {
+      const deletedRecordList = createDeletedRecordList(executor);
+      const summary = await planRestore(executor, { files, archive, selectedKeys: [] }, async (steps) => {
+        await deletedRecordList.addSteps(steps);
+        await reportStep();
+      });
+      return { ...summary, createdAt: archive.createdAt, deletedRecords: deletedRecordList.getItems() };
+    });
+  } catch (error) {
+    await discardPickedFile(appContext);
+    throw toBackupError('backupUnreadable', error);
+  }
+}
+
+/**
+ * Merges the picked file in one transaction and returns the summary of `planRestore`. `selectedKeys` holds the `key`
+ * of each deleted record to bring back. After a failure or cancellation, no record or photo has changed.
+ */
+export async function restoreBackup(appContext, { selectedKeys = [], ...progressOptions } = {}) {
+  const { files } = appContext;
+  const writtenPhotoPaths = [];
+
+  async function mergeArchive(transaction, archive) {
+    const reportStep = createStepReporter(archive.pages.length + archive.photoCount, progressOptions);
+    let damagedPhotoCount = 0;
+
+    async function writePhoto({ record, sourceId }) {
+      const bytes = await archive.readPhoto(sourceId);
+      if (!bytes) {
+        damagedPhotoCount += 1;
+        return;
+      }
+      await files.writeBytes(getPhotoPath(record.id), bytes);
+      writtenPhotoPaths.push(getPhotoPath(record.id));
+      transaction.markChanged();
+    }
+
+    const summary = await planRestore(transaction, { files, archive, selectedKeys }, async (steps, photoSteps) => {
+      const records = steps.filter(({ outcome }) => WRITING_OUTCOMES.includes(outcome)).map(({ record }) => record);
+      await mergeRecords(transaction, records);
+      await reportStep();
+      for (const step of photoSteps) {
+        await writePhoto(step);
+        await reportStep();
+      }
+    });
+    return { ...summary, missingPhotoCount: summary.missingPhotoCount + damagedPhotoCount };
+  }
+
+  try {
+    const archive = await openBackupArchive(files, PICKED_FILE_PATH);
+    return await runWriteTransaction(appContext, (transaction) => mergeArchive(transaction, archive), {
+      isLimitExempt: true,
+    });
+  } catch (error) {
+    for (const path of writtenPhotoPaths) await files.removeFile(path);
+    throw toBackupError('restoreFailed', error);
+  }
+}
