@@ -42,20 +42,11 @@ export function toRowValues(record) {
   };
 }
 
-async function selectRecords(executor, type, clauses, params) {
-  const table = TABLES_BY_RECORD_TYPE[type];
-  const properties = ['id', 'createdAt', 'deletedAt', 'fieldUpdatedAt', 'unknownFields', ...getContentProperties(type)];
-  const rows = await executor.getAll(`SELECT ${buildSelectList(table, properties)} FROM ${table} ${clauses}`, params);
-  return rows.map((row) => toRecord(type, row));
-}
-
 /** Returns a map from id to record for those of `ids` that are stored. A deleted row gives its tombstone. */
 export async function selectRecordsById(executor, type, ids) {
-  const records = await selectRecords(executor, type, `WHERE id ${IN_ID_LIST}`, [JSON.stringify(ids)]);
-  return new Map(records.map((record) => [record.id, record]));
-}
-
-/** Returns up to `limit` live records in id order that follow `afterId`. */
-export function selectLiveRecordPage(executor, type, { afterId = '', limit }) {
-  return selectRecords(executor, type, 'WHERE id > ? AND deleted_at IS NULL ORDER BY id LIMIT ?', [afterId, limit]);
+  const table = TABLES_BY_RECORD_TYPE[type];
+  const properties = ['id', 'createdAt', 'deletedAt', 'fieldUpdatedAt', 'unknownFields', ...getContentProperties(type)];
+  const sql = `SELECT ${buildSelectList(table, properties)} FROM ${table} WHERE id ${IN_ID_LIST}`;
+  const rows = await executor.getAll(sql, [JSON.stringify(ids)]);
+  return new Map(rows.map((row) => [row.id, toRecord(type, row)]));
 }

@@ -1,5 +1,5 @@
 import { mergeRecords } from '../../src/db/recordMerge';
-import { selectLiveRecordPage, selectRecordsById } from '../../src/db/records';
+import { selectRecordsById } from '../../src/db/records';
 import { validateRecord } from '../../src/domain/sync/recordValidation';
 import { getEntryDetail, getHomeData } from '../../src/services/entryQueries';
 import { runWriteTransaction } from '../../src/services/writeTransaction';
@@ -37,9 +37,9 @@ test('reads back the originalId of a restored record', async () => {
 
 test('reads a locally created entry as a valid record', async () => {
   const appContext = await createTestContext();
-  await createTestEntry(appContext);
+  const { id } = await createTestEntry(appContext);
 
-  const [record] = await appContext.database.read((executor) => selectLiveRecordPage(executor, 'entry', { limit: 1 }));
+  const record = await getRecord(appContext, { type: 'entry', id });
 
   expect(validateRecord(record)).toEqual({ record });
 });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { selectLiveRecordPage } from '../../src/db/records';
+import { selectRecordsById, TABLES_BY_RECORD_TYPE } from '../../src/db/records';
 import { getPhotoPath, RECORD_TYPES } from '../../src/domain/sync/records';
 import { getPhotoFileId } from '../../src/domain/sync/syncFiles';
 import { getUnmatchedRepayments } from '../../src/services/sync/unmatchedRepayments';
@@ -9,11 +9,15 @@ function getSortedIds(items) {
   return items.map(({ id }) => id).sort();
 }
 
-async function getLiveRecords({ database }) {
-  const pages = RECORD_TYPES.map((type) =>
-    database.read((executor) => selectLiveRecordPage(executor, type, { limit: 1000 })),
-  );
-  return (await Promise.all(pages)).flat();
+async function selectLiveRecords(executor) {
+  const records = [];
+  for (const type of RECORD_TYPES) {
+    const rows = await executor.getAll(`SELECT id FROM ${TABLES_BY_RECORD_TYPE[type]} WHERE deleted_at IS NULL`);
+    const ids = getSortedIds(rows);
+    const recordsById = await selectRecordsById(executor, type, ids);
+    records.push(...ids.map((id) => recordsById.get(id)));
+  }
+  return records;
 }
 
 /** Returns the live records of `device` and what its screens display of them. */
@@ -24,7 +28,7 @@ async function getDeviceState(device) {
     attachments: getSortedIds(entry.attachments),
   }));
   const unmatchedIds = getSortedIds(await getUnmatchedRepayments(device));
-  return { records: await getLiveRecords(device), entries, unmatchedIds };
+  return { records: await device.database.read(selectLiveRecords), entries, unmatchedIds };
 }
 
 function assertHistoryHolds({ records, entries, unmatchedIds }, history) {
