@@ -1,0 +1,1 @@
+export function useContactPicker() { return { pickContact: async () => null, isPermissionDenied: false, error: null }; }

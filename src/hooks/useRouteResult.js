@@ -1,0 +1,47 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+
+// Route params must be serializable, so the callback that receives a route's result waits here.
+const resolversByRouteName = new Map();
+
+/** Returns `openRoute(name, params)`, which resolves with that route's result, or null when it is dismissed. */
+export function useOpenRoute() {
+  const navigation = useNavigation();
+  return useCallback(
+    (name, params) =>
+      new Promise((resolve) => {
+        resolversByRouteName.get(name)?.(null);
+        resolversByRouteName.set(name, resolve);
+        navigation.navigate(name, params);
+      }),
+    [navigation],
+  );
+}
+
+/** For a route that `openRoute` opens. `setResult(value)` sets the result that any way of closing then delivers. */
+export function useRouteResult() {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  const resultRef = useRef(null);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        resolversByRouteName.get(name)?.(resultRef.current);
+        resolversByRouteName.delete(name);
+      }),
+    [navigation, name],
+  );
+
+  const setResult = useCallback((result) => {
+    resultRef.current = result;
+  }, []);
+
+  function closeWithResult(result) {
+    if (!navigation.isFocused()) return;
+    setResult(result);
+    navigation.goBack();
+  }
+
+  return { setResult, closeWithResult };
+}

@@ -1,0 +1,1 @@
+export function useSharePdf() { return { sharePdf() {}, isRunning: false, error: null }; }
