@@ -5,7 +5,13 @@ import Icon from './Icon';
 import { TONES } from './tones';
 
 /** A tinted notice with an optional action. */
-export default function Banner({ icon = 'information-circle-outline', tone = 'primary', message, actionLabel, onAction }) {
+export default function Banner({
+  icon = 'information-circle-outline',
+  tone = 'primary',
+  message,
+  actionLabel,
+  onAction,
+}) {
   return (
     <View className={`gap-2.5 rounded-row p-3.5 ${TONES[tone].subtleClass}`}>
       <View className="flex-row gap-2.5">

@@ -6,13 +6,26 @@ import Button from './Button';
 import IconTile from './IconTile';
 
 /** A themed question. With a null `cancelLabel` it is a notice with one button. */
-export default function ConfirmDialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel }) {
+export default function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}) {
   const { current } = useCardAnimation();
   return (
     <View className="flex-1 items-center justify-center px-6 py-12" onAccessibilityEscape={onCancel}>
       <Backdrop onPress={onCancel} />
       <Animated.View style={{ opacity: current.progress, width: '100%', maxWidth: 360, flexShrink: 1 }}>
-        <View role="alertdialog" aria-label={title} className="shrink gap-2 rounded-card border border-border bg-surface p-5">
+        <View
+          role="alertdialog"
+          aria-label={title}
+          className="shrink gap-2 rounded-card border border-border bg-surface p-5"
+        >
           <ScrollView bounces={false} contentContainerClassName="items-center gap-2 pb-3">
             <IconTile isRound icon={icon} tone={isDestructive ? 'warning' : 'primary'} size={56} />
             <AppText role="heading" variant="heading" className="mt-1 w-full text-center">

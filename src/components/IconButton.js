@@ -2,7 +2,7 @@ import { Pressable } from 'react-native';
 import Icon from './Icon';
 
 /** A 44-point round button. `label` is read by screen readers; `isPlain` removes the circle. */
-export default function IconButton({ icon, label, onPress, isPlain = false }) {
+export default function IconButton({ icon, label, onPress, isPlain = false, iconSize = 22 }) {
   const circleClass = isPlain ? '' : 'border border-border bg-surface';
   return (
     <Pressable
@@ -11,7 +11,7 @@ export default function IconButton({ icon, label, onPress, isPlain = false }) {
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${circleClass}`}
     >
-      <Icon name={icon} size={22} color={isPlain ? 'foreground-muted' : 'primary-text'} />
+      <Icon name={icon} size={iconSize} color={isPlain ? 'foreground-muted' : 'primary-text'} />
     </Pressable>
   );
 }

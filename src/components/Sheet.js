@@ -66,7 +66,13 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
                 <View collapsable={false} className="pb-1 pl-4 pr-1 pt-2">
                   <View className="mr-3 h-1 w-9 self-center rounded-full bg-border" />
                   <View className="flex-row items-center">
-                    <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">
+                    <AppText
+                      role="heading"
+                      variant="heading"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={1.4}
+                      className="flex-1"
+                    >
                       {title}
                     </AppText>
                     <IconButton isPlain icon="close" label={t('common.close')} onPress={closeSheet} />
@@ -81,7 +87,11 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
               {hasOwnList ? (
                 children
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerClassName="gap-3 px-4 py-1">
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  bounces={false}
+                  contentContainerClassName="gap-3 px-4 py-1"
+                >
                   {children}
                 </ScrollView>
               )}

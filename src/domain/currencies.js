@@ -1,4 +1,5 @@
 import iso4217Currencies from 'currency-codes/data';
+import { normalizeSearchText } from './text';
 
 // Metals, accounting units, fund codes and test codes, which nobody hands to a friend.
 const NON_CIRCULATING_CODES = new Set(
@@ -23,4 +24,15 @@ export function isCurrencyCode(code) {
 export function getDecimalPlaces(code) {
   if (!isCurrencyCode(code)) throw new RangeError(`currency ${code} is not an ISO 4217 code`);
   return CURRENCIES_BY_CODE.get(code).decimalPlaces;
+}
+
+/** Returns the currencies whose code or name contains `searchText`, code matches first. */
+export function searchCurrencies(searchText) {
+  const query = normalizeSearchText(searchText);
+  const matchesCode = ({ code }) => code.toLowerCase().startsWith(query);
+  const matchesText = ({ code, name }) => normalizeSearchText(`${code} ${name}`).includes(query);
+  return [
+    ...CURRENCIES.filter(matchesCode),
+    ...CURRENCIES.filter((currency) => !matchesCode(currency) && matchesText(currency)),
+  ];
 }

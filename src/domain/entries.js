@@ -36,3 +36,17 @@ export function addRunningBalances(entry, repayments) {
     return { ...repayment, remainingAfterMinor };
   });
 }
+
+/** Returns the distinct `{ preset, amountMinor }` shortcuts for the next repayment: `all`, `half` and `previous`. */
+export function getRepaymentPresets({ remainingMinor, repayments }) {
+  const candidates = [
+    { preset: 'all', amountMinor: remainingMinor },
+    { preset: 'half', amountMinor: Math.floor(remainingMinor / 2) },
+    { preset: 'previous', amountMinor: repayments.at(-1)?.amountMinor ?? 0 },
+  ];
+  const isFirstOfAmount = (candidate) =>
+    candidates.find(({ amountMinor }) => amountMinor === candidate.amountMinor) === candidate;
+  return candidates
+    .filter(isFirstOfAmount)
+    .filter(({ amountMinor }) => amountMinor > 0 && amountMinor <= remainingMinor);
+}

@@ -34,3 +34,8 @@ export function getInitials(name) {
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : [words[0] ?? name];
   return outerWords.map((word) => Array.from(word)[0]?.toUpperCase()).join('');
 }
+
+/** Returns the first of `people` whose name equals `name` as search compares them, or undefined. */
+export function findPersonByName(people, name) {
+  return people.find((person) => normalizeSearchText(person.name) === normalizeSearchText(name));
+}

@@ -1,1 +1,3 @@
-export function useContactPicker() { return { pickContact: async () => null, isPermissionDenied: false, error: null }; }
+export function useContactPicker() {
+  return { pickContact: async () => null, isPermissionDenied: false, error: null };
+}

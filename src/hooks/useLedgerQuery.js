@@ -5,8 +5,9 @@ import { useAppContext } from './useAppContext';
 
 /**
  * Calls `query(appContext, params)` while the screen is focused: at first, when the JSON-serializable `params` change,
- * and after each commit. `data` is undefined until the first result and keeps the previous one while the next loads.
- * `onRefresh`, a stable callback, runs just before the result of a commit replaces earlier data.
+ * and after each commit. `data` is undefined until the first result and keeps the previous one while the next loads;
+ * the returned `params` are those that produced it. `onRefresh`, a stable callback, runs just before the result of a
+ * commit replaces earlier data.
  */
 export function useLedgerQuery(query, params, { onRefresh } = {}) {
   const appContext = useAppContext();
@@ -21,11 +22,12 @@ export function useLedgerQuery(query, params, { onRefresh } = {}) {
     const loaded = loadedRef.current;
     if (loaded?.revision === revision && loaded.paramsJson === paramsJson) return;
     try {
-      const data = await query(appContext, JSON.parse(paramsJson).params);
+      const { params: queryParams } = JSON.parse(paramsJson);
+      const data = await query(appContext, queryParams);
       if (request !== latestRequestRef.current) return;
       if (loaded?.paramsJson === paramsJson) onRefresh?.();
       loadedRef.current = { revision, paramsJson };
-      setResult({ data, error: null });
+      setResult({ data, params: queryParams, error: null });
     } catch (error) {
       if (request !== latestRequestRef.current) return;
       loadedRef.current = null;

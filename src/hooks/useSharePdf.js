@@ -1,1 +1,3 @@
-export function useSharePdf() { return { sharePdf() {}, isRunning: false, error: null }; }
+export function useSharePdf() {
+  return { sharePdf() {}, isRunning: false, error: null };
+}

@@ -1,6 +1,7 @@
 import { useBillingLifecycle } from '../hooks/lifecycle/useBillingLifecycle';
 import { useClockLifecycle } from '../hooks/lifecycle/useClockLifecycle';
 import { useDraftRecovery } from '../hooks/lifecycle/useDraftRecovery';
+import { useExportCleanup } from '../hooks/lifecycle/useExportCleanup';
 import { useLinkLifecycle } from '../hooks/lifecycle/useLinkLifecycle';
 import { useReminderLifecycle } from '../hooks/lifecycle/useReminderLifecycle';
 import { useSnackbarLifecycle } from '../hooks/lifecycle/useSnackbarLifecycle';
@@ -15,5 +16,6 @@ export default function AppLifecycle() {
   useDraftRecovery();
   useBillingLifecycle();
   useSyncLifecycle();
+  useExportCleanup();
   return null;
 }

@@ -1,20 +1,31 @@
 import { selectAttachments } from '../db/attachments';
 import { countPersonEntries, insertEntry, updateEntryFields } from '../db/entries';
-import { updateLastUsedAt } from '../db/people';
+import { selectPeopleByName, updateLastUsedAt } from '../db/people';
 import { selectRepayments } from '../db/repayments';
 import { deleteRecord } from '../db/rows';
 import { selectSettings } from '../db/settings';
 import { getMatchingRepayments } from '../domain/entries';
 import { AppError, throwFirstFieldError } from '../domain/errors';
+import { findPersonByName } from '../domain/text';
 import { getEntryEditErrors, getEntryErrors, normalizeEntryFields } from '../domain/validation';
 import { addAttachments, addPerson, requireEntry, requirePerson } from './transactionSteps';
 import { runWriteTransaction } from './writeTransaction';
 
-/** Returns the id of `person`, which is `{ id }` for a stored person and `{ name, contactId }` for a new one. */
-async function resolvePersonId(transaction, person) {
-  const personId = person.id ? (await requirePerson(transaction, person.id)).id : await addPerson(transaction, person);
+async function findStoredPerson(transaction, person) {
+  if (person.id) return requirePerson(transaction, person.id);
+  if (!person.isTyped) return undefined;
+  return findPersonByName(await selectPeopleByName(transaction, person.name, 1), person.name);
+}
+
+/**
+ * Finds or inserts `person`, which is `{ id }` for a stored person and `{ name, contactId }` for a new one. A name
+ * with `isTyped` was typed but not confirmed as new, so it means the stored person of that name if there is one.
+ */
+async function resolvePerson(transaction, person) {
+  const storedPerson = await findStoredPerson(transaction, person);
+  const personId = storedPerson?.id ?? (await addPerson(transaction, person));
   await updateLastUsedAt(transaction, personId);
-  return personId;
+  return { personId, isNewPerson: !storedPerson };
 }
 
 async function addEntry(transaction, { person, addedAttachments = [], ...input }) {
@@ -26,10 +37,10 @@ async function addEntry(transaction, { person, addedAttachments = [], ...input }
     reminderTime: input.reminderTime ?? defaultReminderTime,
   });
   throwFirstFieldError('the new entry', getEntryErrors(fields, { today: transaction.today }));
-  const personId = await resolvePersonId(transaction, person);
+  const { personId, isNewPerson } = await resolvePerson(transaction, person);
   const entryId = await insertEntry(transaction, { ...fields, personId });
   await addAttachments(transaction, entryId, addedAttachments);
-  return { entry: await requireEntry(transaction, entryId), createdPersonId: person.id ? null : personId };
+  return { entry: await requireEntry(transaction, entryId), createdPersonId: isNewPerson ? personId : null };
 }
 
 async function applyEntryChanges(transaction, storedEntry, changes, personId = storedEntry.personId) {
@@ -87,7 +98,7 @@ export function updateEntry(
 ) {
   return runWriteTransaction(appContext, async (transaction) => {
     const storedEntry = await requireEntry(transaction, entryId);
-    const personId = person ? await resolvePersonId(transaction, person) : storedEntry.personId;
+    const { personId } = person ? await resolvePerson(transaction, person) : storedEntry;
     await applyEntryChanges(transaction, storedEntry, changes, personId);
     for (const id of removedAttachmentIds) await deleteRecord(transaction, 'attachments', id);
     await addAttachments(transaction, entryId, addedAttachments);

@@ -54,7 +54,9 @@ export async function addAttachments(transaction, entryId, attachments) {
   if (attachments.length === 0) return;
   const storedAttachments = await selectAttachments(transaction, entryId);
   throwFirstFieldError(`entryId ${entryId}`, getAttachmentErrors(storedAttachments.length + attachments.length));
-  for (const { id, kind, localPath, width, height } of attachments) {
-    await insertRecord(transaction, 'attachments', { id, entryId, kind, localPath, width, height });
+  for (const [index, { id, kind, localPath, width, height }] of attachments.entries()) {
+    // Distinct instants give every synced device the same order.
+    const createdAt = transaction.now + index;
+    await insertRecord(transaction, 'attachments', { id, entryId, kind, localPath, width, height, createdAt });
   }
 }

@@ -4,7 +4,13 @@ import { getSettings } from '../services/settings';
 import { getToday } from '../services/today';
 
 /** `revision` increases with each commit, which tells screens to read again. The rest is set before the first screen. */
-export const useLedgerStore = create(() => ({ revision: 0, settings: null, today: null, timeZone: null, locale: null }));
+export const useLedgerStore = create(() => ({
+  revision: 0,
+  settings: null,
+  today: null,
+  timeZone: null,
+  locale: null,
+}));
 
 // Keeping the reference of an equal value avoids re-rendering its subscribers.
 function setChangedValues(values) {

@@ -1,0 +1,30 @@
+import './browser.css';
+import { randomUUID } from 'expo-crypto';
+import { openConnection } from '../../src/adapters/database';
+import { clock, getLocale } from '../../src/adapters/device';
+import FakeDateTimePicker from '../fakes/DateTimePicker';
+import { createFakeNotifications } from '../fakes/notifications';
+import { createBrowserContacts } from './contacts';
+import { createBrowserFiles } from './files';
+import { createBrowserImages } from './images';
+import { createBrowserPrinter } from './printer';
+import { createBrowserSharing } from './sharing';
+
+/** Returns what `createDeviceAdapters` does, with stand-ins for the APIs that a browser lacks. */
+export function createBrowserAdapters() {
+  const files = createBrowserFiles();
+  return {
+    openConnection,
+    createId: randomUUID,
+    clock,
+    // A browser does not report the currency of its region.
+    getLocale: () => ({ ...getLocale(), currencyCode: 'EUR' }),
+    DateTimePicker: FakeDateTimePicker,
+    files,
+    sharing: createBrowserSharing(files),
+    printer: createBrowserPrinter(files),
+    images: createBrowserImages(files),
+    contacts: createBrowserContacts(),
+    notifications: createFakeNotifications(),
+  };
+}

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import Button from '../../components/Button';
+import { playSaveHaptic } from '../../components/haptics';
+import InlineError from '../../components/InlineError';
+import PickerField from '../../components/PickerField';
+import Sheet from '../../components/Sheet';
+import TextField from '../../components/TextField';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { useModals } from '../../hooks/useModals';
+import { getEntryDetail } from '../../services/entryQueries';
+import { deleteRepayments, recordRepayment } from '../../services/repayments';
+import { showSnackbar } from '../../store/snackbarStore';
+import AmountField from '../shared/AmountField';
+import EntryNotFoundState from '../shared/EntryNotFoundState';
+import QueryState from '../shared/QueryState';
+import { useEntryText } from '../shared/useEntryText';
+import AmountPresetChips from './AmountPresetChips';
+import SettledConfirmation from './SettledConfirmation';
+import { useRepaymentForm } from './useRepaymentForm';
+
+function RepaymentForm({ entry, navigation }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatError, formatPastDate } = useFormatters();
+  const { getPersonName, getSummary } = useEntryText();
+  const { pickDate } = useModals();
+  const { runAction, error: saveError } = useAction();
+  const { fields, input, errors, latestPaidOn, hasChanges, updateFields, setAmount } = useRepaymentForm(entry);
+  const disableGuard = useDiscardGuard(hasChanges);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSettled, setIsSettled] = useState(false);
+
+  // An overpayment shows at once. Other errors wait for Save, because "0" or "1," may be an amount half typed.
+  const isOverpayment = errors.amount?.code === 'amountExceedsRemaining';
+  const amountError = isOverpayment || hasSubmitted ? errors.amount : null;
+
+  async function changePaidOn() {
+    const limits = { minimumDate: entry.lentOn, maximumDate: latestPaidOn };
+    const paidOn = await pickDate({ title: t('repayment.date'), value: input.paidOn, ...limits });
+    if (paidOn) updateFields({ paidOn });
+  }
+
+  function saveRepayment() {
+    setHasSubmitted(true);
+    if (Object.keys(errors).length > 0) return;
+    runAction(async (appContext) => {
+      const { repaymentId, entry: savedEntry } = await recordRepayment(appContext, input);
+      const isCompleted = savedEntry.status === 'completed';
+      playSaveHaptic();
+      showSnackbar({
+        message: t(isCompleted ? 'snackbar.repaidInFull' : 'snackbar.repaid', {
+          name: getPersonName(entry),
+          amount: formatAmount(input.amountMinor, entry.currency),
+          remaining: formatAmount(savedEntry.remainingMinor, entry.currency),
+        }),
+        undo: () => deleteRepayments(appContext, [repaymentId]),
+      });
+      disableGuard();
+      Keyboard.dismiss();
+      if (isCompleted) setIsSettled(true);
+      else navigation.goBack();
+    });
+  }
+
+  if (isSettled) {
+    return (
+      <Sheet title={t('actions.recordRepayment')}>
+        <SettledConfirmation onFinish={() => navigation.isFocused() && navigation.goBack()} />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      <InlineError message={formatError(saveError)} />
+      <Button
+        label={t(input.amountMinor === entry.remainingMinor ? 'repayment.saveAndComplete' : 'repayment.save')}
+        isDisabled={isOverpayment}
+        onPress={saveRepayment}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('actions.recordRepayment')} subtitle={getSummary(entry)} footer={footer}>
+      <AmountField
+        autoFocus
+        selectTextOnFocus
+        value={fields.amountText}
+        currency={entry.currency}
+        error={formatError(amountError)}
+        onChangeText={(amountText) => updateFields({ amountText })}
+      />
+      <AmountPresetChips entry={entry} selectedMinor={input.amountMinor} onSelect={setAmount} />
+      <View className="flex-row flex-wrap gap-2">
+        <PickerField
+          isLabelHidden
+          icon="calendar-outline"
+          label={t('repayment.date')}
+          value={formatPastDate(input.paidOn)}
+          onPress={changePaidOn}
+        />
+        <TextField
+          isLabelHidden
+          label={t('repayment.note')}
+          placeholder={t('repayment.note')}
+          value={fields.note}
+          onChangeText={(note) => updateFields({ note })}
+          className="min-w-[150px] flex-1"
+        />
+      </View>
+      <InlineError message={formatError(errors.paidOn ?? errors.note)} />
+    </Sheet>
+  );
+}
+
+export default function RecordRepaymentSheet({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useLedgerQuery(getEntryDetail, route.params.entryId);
+  if (query.data) return <RepaymentForm entry={query.data} navigation={navigation} />;
+  return (
+    <Sheet title={t('actions.recordRepayment')}>
+      <QueryState query={query}>
+        <EntryNotFoundState />
+      </QueryState>
+    </Sheet>
+  );
+}

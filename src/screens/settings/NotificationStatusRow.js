@@ -1,0 +1,3 @@
+export default function NotificationStatusRow() {
+  return null;
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import IconTile from '../../components/IconTile';
+import ProgressBar from '../../components/ProgressBar';
+import { TONES } from '../../components/tones';
+import { useCompactLayout } from '../../components/useCompactLayout';
+import { hasCustomTitle } from '../../domain/entries';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useEntryText } from './useEntryText';
+
+const ICONS_BY_KIND = { money: 'cash-outline', item: 'cube-outline' };
+
+function useRowText(entry, { showsPerson, isAmountHidden }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { getPersonName, getStatus, getSubject, getTitle } = useEntryText();
+  const isMoney = entry.kind === 'money';
+  const hidesAmount = isMoney && isAmountHidden;
+  const name = getPersonName(entry);
+  const title = isMoney && hasCustomTitle(entry) ? entry.title : null;
+  const date = formatDate(entry.lentOn);
+
+  const sentence = t('entry.rowLabel', {
+    context: entry.direction,
+    name,
+    subject: hidesAmount ? t('entry.hiddenAmountLabel') : getSubject(entry),
+  });
+  const accessibilityLabel = [sentence, title, getStatus(entry, { isStandalone: true }).label]
+    .filter(Boolean)
+    .join(', ');
+  const subject = hidesAmount ? t('entry.hiddenAmount') : getSubject(entry);
+  if (!showsPerson)
+    return { accessibilityLabel, heading: getTitle(entry), value: isMoney ? subject : null, caption: date };
+  const dateCaption = entry.status === 'open' ? t('entry.since', { date }) : date;
+  return { accessibilityLabel, heading: name, value: subject, caption: title ?? dateCaption };
+}
+
+/** An open or completed entry in a list. Without `showsPerson`, the title leads. Other props go to the Pressable. */
+export default function EntryRow({ entry, showsPerson = true, isAmountHidden = false, ...pressableProps }) {
+  const { t } = useTranslation();
+  const isCompact = useCompactLayout();
+  const { accessibilityLabel, heading, value, caption } = useRowText(entry, { showsPerson, isAmountHidden });
+  const status = useEntryText().getStatus(entry);
+  const isOpen = entry.status === 'open';
+  const isMoney = entry.kind === 'money';
+  const repaidFraction = isMoney && isOpen ? 1 - entry.remainingMinor / entry.amountMinor : 0;
+  const lineClass = isCompact ? 'gap-0.5' : 'flex-row items-center justify-between gap-2';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      className="overflow-hidden rounded-row border border-border bg-surface py-3 pl-3.5 pr-3 active:bg-surface-raised"
+      {...pressableProps}
+    >
+      {isOpen && <View className={`absolute inset-y-0 left-0 w-[3px] ${TONES[entry.direction].fillClass}`} />}
+      <View className="flex-row items-center gap-3">
+        {!isCompact && <IconTile icon={isOpen ? ICONS_BY_KIND[entry.kind] : 'checkmark'} tone={entry.direction} />}
+        <View className="flex-1 gap-1">
+          <View className={lineClass}>
+            <AppText variant="rowTitle" numberOfLines={1} className="min-w-[28px] shrink">
+              {heading}
+            </AppText>
+            {value && (
+              <AppText
+                variant="rowTitle"
+                numberOfLines={isMoney ? undefined : 1}
+                className={isCompact ? '' : `text-right ${isMoney ? 'max-w-[82%]' : 'max-w-[64%]'} shrink-0`}
+              >
+                {value}
+              </AppText>
+            )}
+          </View>
+          <View className={lineClass}>
+            <View className="shrink flex-row items-center gap-1.5">
+              <Badge label={t(`entry.direction.${entry.direction}`)} tone={entry.direction} />
+              <AppText variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+                {caption}
+              </AppText>
+            </View>
+            <AppText variant="caption" color={TONES[status.tone].color} className="max-w-full shrink-0">
+              {status.label}
+            </AppText>
+          </View>
+        </View>
+      </View>
+      {repaidFraction > 0 && (
+        <View className="-mb-1 mt-2.5">
+          <ProgressBar fraction={repaidFraction} tone={entry.direction} height={3} />
+        </View>
+      )}
+    </Pressable>
+  );
+}
