@@ -1,4 +1,5 @@
 import { hasReminderSavedSince } from '../../db/reminders';
+import { selectSettings } from '../../db/settings';
 import { subscribeToCommits } from '../writeTransaction';
 
 /** Shows the system prompt, if the OS still allows one, and schedules whatever its answer permits. */
@@ -7,25 +8,33 @@ export async function requestReminderPermission(appContext) {
   await appContext.reconcileDerivedState();
 }
 
-async function isPromptNeeded(appContext, savedSince) {
-  if ((await appContext.notifications.getPermission()) !== 'undetermined') return false;
-  return appContext.database.read((executor) => hasReminderSavedSince(executor, savedSince));
+/**
+ * Returns the instant from which a saved reminder is the user's doing. Restored and newly synced entries keep their
+ * old timestamps, so on a device that launches with no reminder and with sync off, any timestamp counts.
+ */
+async function selectPromptThreshold(executor, launchedAt) {
+  const { syncEnabled } = await selectSettings(executor);
+  return syncEnabled || (await hasReminderSavedSince(executor, 0)) ? launchedAt : 0;
 }
 
 /**
- * Prompts once, after the first commit that saves an entry with a reminder. Entries from before this call do not
- * count, so a sync or a purchase check at launch cannot prompt. Returns the unsubscribe function.
+ * Prompts once, after the first commit that saves an entry with a reminder, and then calls `onAnswer`. A sync or a
+ * purchase check at launch does not prompt. Returns the unsubscribe function.
  */
 export function requestPermissionOnFirstReminder(appContext, onAnswer) {
-  const startedAt = appContext.clock.getNow();
+  const { clock, database, notifications } = appContext;
+  const launchedAt = clock.getNow();
+  const thresholdPromise = database.read((executor) => selectPromptThreshold(executor, launchedAt));
   let hasPrompted = false;
 
   async function promptIfNeeded() {
-    const isNeeded = await isPromptNeeded(appContext, startedAt);
-    if (!isNeeded || hasPrompted) return;
+    if ((await notifications.getPermission()) !== 'undetermined') return;
+    const threshold = await thresholdPromise;
+    const hasNewReminder = await database.read((executor) => hasReminderSavedSince(executor, threshold));
+    if (!hasNewReminder || hasPrompted) return;
     hasPrompted = true;
     await requestReminderPermission(appContext);
-    onAnswer();
+    await onAnswer();
   }
 
   return subscribeToCommits(appContext, () => {

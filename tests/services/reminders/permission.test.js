@@ -56,6 +56,25 @@ test('does not prompt for an unrelated commit after launch', async () => {
   expect(await getPromptCount()).toBe(0);
 });
 
+test('prompts when a restore brings the first reminder, with its old timestamp', async () => {
+  simulateLaunch();
+
+  appContext.clock.setNow('2026-06-01T12:00:00Z');
+  await createTestEntry(appContext, { dueOn: '2027-01-17' });
+
+  expect(await getPromptCount()).toBe(1);
+});
+
+test('does not prompt when the sync at launch brings the first reminder', async () => {
+  await updateSettings(appContext, { syncEnabled: true });
+  simulateLaunch();
+
+  appContext.clock.setNow('2026-06-01T12:00:00Z');
+  await createTestEntry(appContext, { dueOn: '2027-01-17' });
+
+  expect(await getPromptCount()).toBe(0);
+});
+
 test('does not prompt again after a dismissed prompt', async () => {
   appContext.notifications = createFakeNotifications({ permission: 'undetermined', promptResult: 'undetermined' });
   simulateLaunch();
