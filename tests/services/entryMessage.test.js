@@ -102,11 +102,11 @@ test('greets without a name when the person has not synced yet', async () => {
   expect((await getEntryMessages(entry)).friendly).toMatch(/^Hi there! Just/);
 });
 
-test('rejects a deleted entry', async () => {
+test('returns null for a deleted entry', async () => {
   const entry = await createOverdueEntry();
   await deleteEntry(appContext, entry.id);
 
-  await expect(getEntryMessages(entry)).rejects.toMatchObject({ code: 'entryNotFound' });
+  expect(await getMessages(appContext, { entryId: entry.id })).toBeNull();
 });
 
 test('reports a share sheet that fails to open', async () => {

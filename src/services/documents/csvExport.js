@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 import { countExportRows, selectExportEntries, selectExportRepayments } from '../../db/documents';
 import { buildExportFileName } from '../../domain/documents';
-import { AppError } from '../../domain/errors';
 import { formatPlainAmount } from '../../domain/money';
 import { getToday } from '../today';
 import { formatTitle } from './documentFormat';
@@ -69,8 +68,6 @@ export function getExportRowCounts(appContext) {
 export async function shareCsv(appContext, table) {
   const { columns, selectRecords } = EXPORTS_BY_TABLE[table];
   const records = await appContext.database.read(selectRecords);
-  if (records.length === 0) throw new AppError(`table ${table} has no rows to export`, { code: 'nothingToExport' });
-
   await shareExportFile(appContext, {
     fileName: buildExportFileName({ subject: table, date: getToday(appContext), extension: 'csv' }),
     mimeType: 'text/csv',

@@ -6,7 +6,7 @@ import { getToday } from '../today';
 
 /** Returns the title with its quantity, if that is above 1: "3 × Clamps". */
 export function formatTitle({ title, quantity }) {
-  return quantity > 1 ? i18n.t('documents.titleWithQuantity', { quantity, title }) : title;
+  return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
 }
 
 /** Joins `parts` as "a, b and c". Hermes lacks `Intl.ListFormat`. */

@@ -4,6 +4,11 @@ import { renderEntrySection } from './statementEntries';
 import { buildStatementCss } from './statementStyles';
 import { renderSummary } from './statementSummary';
 
+const BRAND_MARK = html`<svg viewBox="0 0 100 100" aria-hidden="true">
+  <circle cx="50" cy="50" r="50" />
+  <path d="M39.5 44 26.5 57l13 13M27.5 57h34a13.5 13.5 0 0 0 0-27h-9" />
+</svg>`;
+
 /**
  * Returns a self-contained HTML document that addresses the other person. It includes no notes or attachments, and
  * loads nothing from the network.
@@ -24,7 +29,7 @@ export function buildStatementHtml({ scope, personName, entries, omittedCount },
       </head>
       <body>
         <header>
-          <span class="brand">Lendkeep</span>
+          <span class="brand">${BRAND_MARK} ${i18n.t('common.appName')}</span>
           <span class="muted">${date}</span>
         </header>
         <p class="label accent">${i18n.t('statement.heading')}</p>

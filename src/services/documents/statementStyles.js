@@ -26,7 +26,7 @@ export function buildStatementCss({ width, height, margin }) {
       -webkit-print-color-adjust: exact;
       print-color-adjust: exact;
     }
-    header, footer { display: flex; align-items: baseline; justify-content: space-between; gap: 16pt; }
+    header, footer { display: flex; align-items: center; justify-content: space-between; gap: 16pt; }
     header { margin-bottom: 26pt; padding-bottom: 10pt; border-bottom: 2pt solid ${colors.primary}; }
     footer { padding-top: 22pt; color: ${colors['foreground-muted']}; font-size: 8.5pt; }
     h1 { margin: 2pt 0 4pt; font-size: 24pt; line-height: 1.2; letter-spacing: -0.4pt; }
@@ -35,7 +35,15 @@ export function buildStatementCss({ width, height, margin }) {
     article { padding: 7pt 0; border-bottom: 0.75pt solid ${colors.border}; }
     footer, .cards, .row, .unbreakable { break-inside: avoid; }
 
-    .brand { font-size: 16pt; font-weight: 700; letter-spacing: -0.3pt; }
+    .brand { display: flex; align-items: center; gap: 7pt; font-size: 16pt; font-weight: 700; letter-spacing: -0.3pt; }
+    .brand svg { width: 24pt; height: 24pt; fill: ${colors.primary}; }
+    .brand path {
+      fill: none;
+      stroke: ${colors['primary-foreground']};
+      stroke-width: 7.5;
+      stroke-linecap: round;
+      stroke-linejoin: round;
+    }
     .label { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.8pt; text-transform: uppercase; }
     .accent { color: ${colors['primary-text']}; }
     .lent { color: ${colors.lent}; }

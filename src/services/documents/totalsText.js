@@ -4,7 +4,7 @@ import { formatList } from './documentFormat';
 /** Returns one text per currency of a direction's gross total, then its item count: `['30.00 EUR', '2 items']`. */
 export function listTotals({ amounts, itemCount }, format) {
   const amountTexts = amounts.map(({ amountMinor, currency }) => format.formatAmount(amountMinor, currency));
-  return itemCount > 0 ? [...amountTexts, i18n.t('documents.itemCount', { count: itemCount })] : amountTexts;
+  return itemCount > 0 ? [...amountTexts, i18n.t('entry.itemCount', { count: itemCount })] : amountTexts;
 }
 
 /** Returns a sentence, addressed to the other person, that states the net `balances` of all currencies. */

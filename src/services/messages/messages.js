@@ -1,10 +1,10 @@
-import { selectOpenEntries } from '../../db/entries';
+import { selectEntry, selectOpenEntries } from '../../db/entries';
+import { selectPerson } from '../../db/people';
 import { AppError } from '../../domain/errors';
 import { getGreetingName } from '../../domain/messagePhrases';
 import { i18n } from '../../locales/i18n';
 import { attachRepayments } from '../documents/documentEntries';
 import { getDocumentFormat } from '../documents/documentFormat';
-import { requireEntry, requirePerson } from '../transactionSteps';
 import { composeEntryMessage } from './entryMessage';
 import { composePersonMessage } from './personMessage';
 
@@ -12,20 +12,25 @@ export const MESSAGE_TONES = ['friendly', 'neutral', 'direct'];
 
 async function readMessageSubject(executor, { entryId, personId }) {
   if (entryId) {
-    const entry = await requireEntry(executor, entryId);
-    return { personName: entry.personName, entries: await attachRepayments(executor, [entry]) };
+    const entry = await selectEntry(executor, entryId);
+    return entry && { personName: entry.personName, entries: await attachRepayments(executor, [entry]) };
   }
-  const person = await requirePerson(executor, personId);
+  const person = await selectPerson(executor, personId);
+  if (!person) return null;
   const openEntries = await selectOpenEntries(executor, { personId });
   return { personName: person.name, entries: await attachRepayments(executor, openEntries) };
 }
 
-/** Returns `{ personName, messagesByTone }` for one entry, or for everything that is open with one person. */
+/**
+ * Returns `{ personName, messagesByTone }` for one entry, or for everything that is open with one person. Returns null
+ * if that entry or person is missing or deleted.
+ */
 export async function getMessages(appContext, { entryId, personId }) {
   const format = await getDocumentFormat(appContext);
-  const { personName, entries } = await appContext.database.read((executor) =>
-    readMessageSubject(executor, { entryId, personId }),
-  );
+  const subject = await appContext.database.read((executor) => readMessageSubject(executor, { entryId, personId }));
+  if (!subject) return null;
+
+  const { personName, entries } = subject;
   // The name is empty when an entry has synced before its person.
   const name = getGreetingName(personName) || i18n.t('message.unknownName');
 
