@@ -12,3 +12,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Jest resolves this directory to its CommonJS build, where gesture callbacks are not worklets. Metro uses the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// @react-navigation/stack reads the deprecated InteractionManager on import, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const { default: warnOnce } = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+  return { default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message) };
+});
