@@ -4,7 +4,7 @@ import { isCurrencyCode } from './currencies';
 import { DUE_PRESETS, getPresetDueDate } from './dueDates';
 import { DIRECTIONS } from './entries';
 import { AppError } from './errors';
-import { parseAmount } from './money';
+import { formatAmountInput, parseAmount } from './money';
 import { countCodePoints, normalizeLine, normalizeSearchText } from './text';
 
 // docs/shortcuts.md is the reference for these links. The Swift and XML files that open the app build them too.
@@ -126,4 +126,18 @@ export function findPeopleByName(people, name) {
   const exactMatches = people.filter((person) => normalizeSearchText(person.name) === searchText);
   if (exactMatches.length > 0) return exactMatches;
   return people.filter((person) => ` ${normalizeSearchText(person.name)} `.includes(` ${searchText} `));
+}
+
+/** Returns the Quick Add draft fields for an `add` link with its `matchingPeople`, without those that it omits. */
+export function buildQuickAddPrefill({ entryFields, personName, matchingPeople }, locale) {
+  const { amountMinor, dueOn, ...fields } = entryFields;
+  // A typed name makes the form list the people who match it, and offer to add it.
+  const typedPerson = personName && { name: personName, isTyped: true };
+  const prefill = {
+    ...fields,
+    person: matchingPeople.length === 1 ? matchingPeople[0] : typedPerson,
+    amountText: amountMinor && formatAmountInput(amountMinor, fields.currency, locale),
+    ...(dueOn && { duePreset: 'custom', dueOn }),
+  };
+  return Object.fromEntries(Object.entries(prefill).filter(([, value]) => value !== undefined));
 }

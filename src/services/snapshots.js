@@ -1,6 +1,7 @@
 import { selectOpenEntries } from '../db/entries';
 import { selectPersonNames } from '../db/personNames';
 import { selectSettings } from '../db/settings';
+import { addCalendarDays } from '../domain/calendarDates';
 import { formatAmount } from '../domain/money';
 import {
   buildShortcutSnapshot,
@@ -9,11 +10,17 @@ import {
   WIDGET_PRIVACY_MODES,
 } from '../domain/snapshots';
 import { i18n } from '../locales/i18n';
+import { getSettings } from './settings';
 import { getToday } from './today';
+
+/** `personName` is empty while sync has delivered an entry but not its person. */
+function fillPersonName(entry) {
+  return entry.personName ? entry : { ...entry, personName: i18n.t('entry.unknownPerson') };
+}
 
 function readSnapshotData(appContext) {
   return appContext.database.read(async (executor) => ({
-    openEntries: await selectOpenEntries(executor),
+    openEntries: (await selectOpenEntries(executor)).map(fillPersonName),
     people: await selectPersonNames(executor),
     privacyMode: (await selectSettings(executor)).widgetPrivacy,
   }));
@@ -23,7 +30,7 @@ function buildLocalizedWidgetSnapshot(appContext, { openEntries, privacyMode }) 
   const { languageTag } = appContext.getLocale();
   function describeSubject({ kind, remainingMinor, currency, quantity, title }) {
     if (kind === 'money') return formatAmount(remainingMinor, currency, languageTag);
-    return quantity > 1 ? i18n.t('widgets.itemWithQuantity', { quantity, title }) : title;
+    return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
   }
   const labels = i18n.t('widgets.labels', { returnObjects: true });
   return buildWidgetSnapshot(openEntries, { privacyMode, labels, describeSubject });
@@ -34,18 +41,29 @@ export async function getWidgetSnapshot(appContext) {
   return buildLocalizedWidgetSnapshot(appContext, await readSnapshotData(appContext));
 }
 
-/** Returns the stored `privacyMode` and, in `contentByMode`, what the widgets would show today in each mode. */
+function buildExampleEntries(today, currency) {
+  const { moneyPerson, itemPerson, item } = i18n.t('widgetPrivacy.examples', { returnObjects: true });
+  const money = { direction: 'lent', kind: 'money', personName: moneyPerson, remainingMinor: 2000, currency };
+  const borrowedItem = { direction: 'borrowed', kind: 'item', personName: itemPerson, title: item, quantity: 1 };
+  return [
+    { id: 'money', ...money, dueOn: today },
+    { id: 'item', ...borrowedItem, dueOn: addCalendarDays(today, 4) },
+  ];
+}
+
+/**
+ * Returns `contentByMode`, what the widgets would show today in each privacy mode. Without a dated entry every mode
+ * looks the same, so it then describes two examples and `isExample` is true.
+ */
 export async function getWidgetPreviews(appContext) {
-  const { openEntries, privacyMode } = await readSnapshotData(appContext);
-  const getContent = (mode) =>
-    getWidgetContent(
-      buildLocalizedWidgetSnapshot(appContext, { openEntries, privacyMode: mode }),
-      getToday(appContext),
-    );
-  return {
-    privacyMode,
-    contentByMode: Object.fromEntries(WIDGET_PRIVACY_MODES.map((mode) => [mode, getContent(mode)])),
-  };
+  const { defaultCurrency } = await getSettings(appContext);
+  const data = await readSnapshotData(appContext);
+  const today = getToday(appContext);
+  const isExample = data.openEntries.every((entry) => entry.dueOn === null);
+  const openEntries = isExample ? buildExampleEntries(today, defaultCurrency) : data.openEntries;
+  const getContent = (privacyMode) =>
+    getWidgetContent(buildLocalizedWidgetSnapshot(appContext, { openEntries, privacyMode }), today);
+  return { isExample, contentByMode: Object.fromEntries(WIDGET_PRIVACY_MODES.map((mode) => [mode, getContent(mode)])) };
 }
 
 /** Hands the redacted snapshot to the widgets and the unredacted one to the shortcuts. */

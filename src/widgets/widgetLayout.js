@@ -4,8 +4,8 @@ import { i18n } from '../locales/i18n';
 // `getWidgetContent`.
 
 function describeDueDate(daysUntilDue) {
-  if (daysUntilDue === 0) return i18n.t('widgets.today');
-  return i18n.t(daysUntilDue < 0 ? 'widgets.daysAgo' : 'widgets.inDays', { count: Math.abs(daysUntilDue) });
+  if (daysUntilDue === 0) return i18n.t('common.today');
+  return i18n.t(daysUntilDue < 0 ? 'widgets.daysAgo' : 'due.inDays', { count: Math.abs(daysUntilDue) });
 }
 
 function getDueColor(daysUntilDue) {

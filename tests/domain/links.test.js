@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AppError } from '../../src/domain/errors';
-import { buildEntryLink, findPeopleByName, isAppLink, parseLink } from '../../src/domain/links';
+import { buildEntryLink, buildQuickAddPrefill, findPeopleByName, isAppLink, parseLink } from '../../src/domain/links';
 import { i18n } from '../../src/locales/i18n';
 
 const DEFAULTS = { today: '2027-01-10', defaultCurrency: 'EUR' };
@@ -95,5 +95,27 @@ describe('findPeopleByName', () => {
     ['Saman', []],
   ])('finds "%s"', (name, expectedNames) => {
     expect(findPeopleByName(people, name).map((person) => person.name)).toEqual(expectedNames);
+  });
+});
+
+describe('buildQuickAddPrefill', () => {
+  function buildPrefill(query, matchingPeople = [], locale = 'en-GB') {
+    return buildQuickAddPrefill({ ...parseLink(`lendkeep://add?${query}`, DEFAULTS), matchingPeople }, locale);
+  }
+
+  test('leaves out what the link omits, so that the form keeps its defaults', () => {
+    expect(buildPrefill('due=none')).toStrictEqual({ kind: 'money', currency: 'EUR' });
+  });
+
+  test('writes the amount with the decimal mark of the device', () => {
+    expect(buildPrefill('amount=1.234&currency=KWD', [], 'de-DE').amountText).toBe('1,234');
+  });
+
+  test('selects the only matching person', () => {
+    expect(buildPrefill('person=sam', [{ id: '1', name: 'Sam Berg' }]).person).toEqual({ id: '1', name: 'Sam Berg' });
+  });
+
+  test('leaves a name with several matches as typed text', () => {
+    expect(buildPrefill('person=Sam', [{ id: '1' }, { id: '2' }]).person).toEqual({ name: 'Sam', isTyped: true });
   });
 });

@@ -82,6 +82,15 @@ describe('widget snapshot', () => {
     expect(await getPublishedEntries(appContext)).toMatchObject([{ detail: '3 × {{quantity}} & $t(x)' }]);
   });
 
+  test('names an entry whose person has not synced yet', async () => {
+    const { appContext } = await createLedger();
+    await appContext.database.write((executor) => executor.run('DELETE FROM people'));
+
+    await updateSettings(appContext, { widgetPrivacy: 'full' });
+
+    expect(await getPublishedEntries(appContext)).toMatchObject([{ label: 'Someone' }, { label: 'Someone' }]);
+  });
+
   test('omits undated entries', async () => {
     const appContext = await createTestContext();
 
@@ -127,7 +136,7 @@ describe('widget content', () => {
     const { appContext } = await createLedger();
 
     expect(await getWidgetPreviews(appContext)).toMatchObject({
-      privacyMode: 'counts_only',
+      isExample: false,
       contentByMode: {
         counts_only: { rows: [{ label: 'Lent' }, { label: 'Borrowed' }] },
         initials: { rows: [{ label: 'SB' }, { label: 'P' }] },
