@@ -30,10 +30,10 @@ export async function selectVisibleDeletedPersonIds(executor) {
   return rows.map((row) => row.id);
 }
 
-/** Returns the live records that a restore brought back. Only their ids have 5 as the UUID version digit. */
+/** Returns the live records that a restore brought back. */
 export async function selectRestoredCopies(executor, type) {
   const rows = await executor.getAll(
-    `SELECT id FROM ${TABLES_BY_RECORD_TYPE[type]} WHERE substr(id, 15, 1) = '5' AND deleted_at IS NULL`,
+    `SELECT id FROM ${TABLES_BY_RECORD_TYPE[type]} WHERE original_id IS NOT NULL AND deleted_at IS NULL`,
   );
   return selectRecordsOfRows(executor, type, rows);
 }

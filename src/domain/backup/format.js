@@ -5,15 +5,15 @@ import { validateRecord } from '../sync/recordValidation';
 
 // docs/backup.md specifies the format and its limits.
 
-const FORMAT_NAME = 'lendkeep-backup';
-const FORMAT_VERSION = 1;
-const MAX_BACKUP_GIGABYTES = 4;
-const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1_000_000_000;
-const MAX_ARCHIVED_FILE_COUNT = 60_000;
-
+export const MAX_BACKUP_GIGABYTES = 4;
 export const MAX_ARCHIVED_FILE_BYTES = 32_000_000;
 export const MANIFEST_NAME = 'manifest.json';
 export const RECORDS_PER_PAGE = 250;
+
+const FORMAT_NAME = 'lendkeep-backup';
+const FORMAT_VERSION = 1;
+const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1_000_000_000;
+const MAX_ARCHIVED_FILE_COUNT = 60_000;
 
 const pageCountSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_ARCHIVED_FILE_COUNT));
 const manifestSchema = v.object({

@@ -9,7 +9,7 @@ import { isTombstone } from '../sync/records';
 const COPY_ID_NAMESPACE = '6f1d0c52-8a3e-4b7d-9c41-2e5a7b90d3f8';
 
 export function getOriginalId(record) {
-  return typeof record.originalId === 'string' ? record.originalId : record.id;
+  return record.originalId ?? record.id;
 }
 
 /** Every device derives the same id, so copies made on two devices merge. A child's copy is specific to its entry. */

@@ -88,7 +88,11 @@ export async function createBackup(appContext, progressOptions = {}) {
 }
 
 /** Opens the share sheet for `backup`, a result of `createBackup`. */
-export function shareBackup({ sharing }, backup) {
+export async function shareBackup({ sharing }, backup) {
   const title = i18n.t('backup.shareTitle');
-  return sharing.shareFile(backup.path, { mimeType: 'application/zip', uti: 'public.zip-archive', title });
+  try {
+    await sharing.shareFile(backup.path, { mimeType: 'application/zip', uti: 'public.zip-archive', title });
+  } catch (error) {
+    throw toBackupError('backupNotShared', error);
+  }
 }

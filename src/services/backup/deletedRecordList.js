@@ -1,6 +1,6 @@
 import { selectEntry } from '../../db/entries';
+import { getRecordKey } from '../../domain/backup/selection';
 import { RECORD_TYPES } from '../../domain/sync/records';
-import { getRecordKey } from './restorePlanner';
 
 function compareItems(first, second) {
   const typeOrder = RECORD_TYPES.indexOf(first.record.type) - RECORD_TYPES.indexOf(second.record.type);

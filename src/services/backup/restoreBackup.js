@@ -54,8 +54,11 @@ export async function pickBackupFile({ files }) {
   }
 }
 
+/** Never rejects: a file that remains is removed at the next launch. */
 export function discardPickedFile({ files }) {
-  return files.removeFile(PICKED_FILE_PATH);
+  return files
+    .removeFile(PICKED_FILE_PATH)
+    .catch((error) => console.warn(`Removing ${PICKED_FILE_PATH} failed`, error));
 }
 
 /**

@@ -9,15 +9,12 @@ import {
   mergeIntoCounterpart,
   reassignPerson,
 } from '../../domain/backup/restoredCopies';
+import { getRecordKey } from '../../domain/backup/selection';
 import { isTombstone, RECORD_TYPES } from '../../domain/sync/records';
 
 // A step is `{ outcome, record, sourceId }`: `record` is what the database should hold for the backup's record
 // `sourceId`. `outcome` is `added`, `updated`, `unchanged`, `broughtBack`, `deleted` (deleted here, and could be
 // brought back) or `deletedWithEntry`. Steps with the last two outcomes write nothing.
-
-export function getRecordKey({ type, id }) {
-  return `${type}/${id}`;
-}
 
 async function indexRestoredCopies(executor) {
   const copiesByOriginalKey = new Map();

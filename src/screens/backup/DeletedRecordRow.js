@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import { useCompactLayout } from '../../components/useCompactLayout';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useEntryText } from '../shared/useEntryText';
+
+const ICONS_BY_ENTRY_KIND = { money: 'cash-outline', item: 'cube-outline' };
+
+/** Returns the `icon`, `tone`, `title`, `amount` and `details` of an item of a preview's `deletedRecords`. */
+function useItemDescription(item, isRequired) {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormatters();
+  const { getPersonName, getTitle } = useEntryText();
+  const { record, entry, childCounts } = item;
+  const amount = record.currency ? formatAmount(record.amountMinor, record.currency) : null;
+  const entryDetails = entry ? [getPersonName(entry), getTitle(entry)] : [];
+
+  if (record.type === 'person') {
+    const detail = t(isRequired ? 'backup.deleted.requiredPerson' : 'backup.deleted.person');
+    return { icon: 'person-outline', title: record.name, details: [detail] };
+  }
+  if (record.type === 'repayment') {
+    const details = [...entryDetails, formatDate(record.paidOn)];
+    return { icon: 'return-down-back-outline', title: t('backup.deleted.repayment'), amount, details };
+  }
+  if (record.type === 'attachment') {
+    return { icon: 'image-outline', title: t(`backup.deleted.${record.kind}`), details: entryDetails };
+  }
+  const details = [
+    t('backup.deleted.entry', { context: record.direction, name: getPersonName(item) }),
+    formatDate(record.lentOn),
+    childCounts.repayment > 0 && t('backup.deleted.repayments', { count: childCounts.repayment }),
+    childCounts.attachment > 0 && t('backup.deleted.photos', { count: childCounts.attachment }),
+  ].filter(Boolean);
+  return { icon: ICONS_BY_ENTRY_KIND[record.kind], tone: record.direction, title: getTitle(record), amount, details };
+}
+
+/** A checkbox for one deleted record. `isRequired` ticks and locks it. */
+export default function DeletedRecordRow({ item, isSelected, isRequired, onToggle }) {
+  const isCompact = useCompactLayout();
+  const { icon, tone, title, amount, details } = useItemDescription(item, isRequired);
+  const isChecked = isSelected || isRequired;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={[title, amount, ...details].filter(Boolean).join(', ')}
+      disabled={isRequired}
+      onPress={() => onToggle(item.key)}
+      className={`mb-2 flex-row items-center gap-3 rounded-row border bg-surface p-3 active:bg-surface-raised ${isChecked ? 'border-primary' : 'border-border'}`}
+    >
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <AppText variant="rowTitle" numberOfLines={1} className="max-w-full">
+            {title}
+          </AppText>
+          {amount && <AppText variant="rowTitle">{amount}</AppText>}
+        </View>
+        <AppText variant="caption" color="foreground-muted" numberOfLines={3}>
+          {details.join(' · ')}
+        </AppText>
+      </View>
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        size={24}
+        color={isSelected && !isRequired ? 'primary-text' : 'foreground-muted'}
+      />
+    </Pressable>
+  );
+}
