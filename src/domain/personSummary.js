@@ -1,4 +1,5 @@
 import { getDueGroup } from './dueDates';
+import { DIRECTIONS } from './entries';
 import { getGrossTotals, getNetBalances } from './totals';
 
 /**
@@ -23,4 +24,13 @@ export function summarizeOpenEntries(openEntries, { today, primaryCurrency }) {
 export function getNetDirection(netMinor) {
   if (netMinor === 0) return 'even';
   return netMinor > 0 ? 'lent' : 'borrowed';
+}
+
+export function isOpenBothWays({ lentMinor, borrowedMinor }) {
+  return lentMinor > 0 && borrowedMinor > 0;
+}
+
+/** Returns one `{ direction, count }` per direction in which a summary has items. */
+export function getItemBalances({ itemCounts }) {
+  return DIRECTIONS.map((direction) => ({ direction, count: itemCounts[direction] })).filter(({ count }) => count > 0);
 }

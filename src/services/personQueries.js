@@ -83,6 +83,6 @@ export function getPersonEntryCount(appContext, personId) {
 }
 
 /** Returns a person other than `excludedPersonId` whose name equals `name`, ignoring case and accents, or null. */
-export function findPersonWithName(appContext, name, excludedPersonId = null) {
+export function findPersonWithName(appContext, { name, excludedPersonId = null }) {
   return appContext.database.read((executor) => selectPersonWithName(executor, name, excludedPersonId));
 }

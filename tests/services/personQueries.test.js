@@ -137,12 +137,12 @@ describe('findPersonWithName', () => {
     await createPerson(appContext, { name: 'Zoë Moreau' });
     await createPerson(appContext, { name: 'Zoë' });
 
-    expect(await findPersonWithName(appContext, ' zoe ')).toMatchObject({ name: 'Zoë' });
+    expect(await findPersonWithName(appContext, { name: ' zoe ' })).toMatchObject({ name: 'Zoë' });
   });
 
   test('skips the excluded person', async () => {
     const { id } = await createPerson(appContext, { name: 'Sam' });
 
-    expect(await findPersonWithName(appContext, 'Sam', id)).toBeNull();
+    expect(await findPersonWithName(appContext, { name: 'Sam', excludedPersonId: id })).toBeNull();
   });
 });

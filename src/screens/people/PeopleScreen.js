@@ -1,3 +1,120 @@
-export default function PeopleScreen() {
-  return null;
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import SectionLabel from '../../components/SectionLabel';
+import TabHeader from '../../components/TabHeader';
+import { useTabBarLayout } from '../../components/useTabBarLayout';
+import { normalizeLine } from '../../domain/text';
+import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { getPeopleList } from '../../services/personQueries';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import QueryState from '../shared/QueryState';
+import PersonRow from './PersonRow';
+
+function buildSection(labelKey, people) {
+  return people.length === 0 ? [] : [{ id: labelKey, labelKey, count: people.length }, ...people];
+}
+
+function buildListItems({ openPeople = [], settledPeople = [] } = {}) {
+  return [...buildSection('people.open', openPeople), ...buildSection('people.allSquare', settledPeople)];
+}
+
+/** Holds the search text. A new `params` object, as a link sends, replaces what was typed. */
+function useSearchText(params) {
+  const [typed, setTyped] = useState(null);
+  const searchText = typed && typed.params === params ? typed.text : (params?.searchText ?? '');
+  return [searchText, (text) => setTyped({ params, text })];
+}
+
+function EmptyListState({ searchText, onAdd }) {
+  const { t } = useTranslation();
+  const name = normalizeLine(searchText);
+  if (name === '') {
+    return (
+      <EmptyState hasAccents icon="people-outline" title={t('people.emptyTitle')} message={t('people.emptyMessage')}>
+        <Button icon="add" label={t('common.add')} onPress={onAdd} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('common.noResultsTitle')}
+      message={t('people.noResults', { searchText: name })}
+    >
+      <Button icon="add" label={t('people.addNamed', { name })} onPress={() => onAdd({ name })} />
+    </EmptyState>
+  );
+}
+
+/** `route.params.searchText` prefills the search. */
+export default function PeopleScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { clearance } = useTabBarLayout();
+  const isAmountHidden = usePreferencesStore((state) => state.areAmountsHidden);
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useSearchText(route.params);
+  const query = useLedgerQuery(getPeopleList, { searchText });
+  const items = useMemo(() => buildListItems(query.data), [query.data]);
+  const personCount = query.data?.personCount ?? 0;
+  const openEditor = (params) => navigation.navigate('PersonEditor', params);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  function renderItem({ item }) {
+    if (item.labelKey) return <SectionLabel isAfterRows label={t(item.labelKey)} count={item.count} />;
+    const openPerson = () => navigation.navigate('PersonDetail', { personId: item.id });
+    return (
+      <View className="pb-2">
+        <PersonRow person={item} isAmountHidden={isAmountHidden} onPress={openPerson} />
+      </View>
+    );
+  }
+
+  const contentStyle = { paddingHorizontal: 16, paddingBottom: clearance };
+  const hasSearchField = query.isLoading || personCount > 0 || searchText !== '';
+  return (
+    <Screen>
+      <TabHeader caption={t('people.count', { count: personCount })} title={t('tabs.People')}>
+        <IconButton icon="person-add-outline" label={t('people.add')} onPress={openEditor} />
+      </TabHeader>
+      {hasSearchField && (
+        <SearchField label={t('people.search')} value={searchText} onChangeText={setSearchText} className="px-4 pb-2" />
+      )}
+      {items.length === 0 ? (
+        // Below a search field the state stays at the top, where the keyboard does not cover its button.
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ ...contentStyle, flexGrow: hasSearchField ? 0 : 1 }}
+        >
+          <QueryState query={query}>
+            <EmptyListState searchText={query.params?.searchText} onAdd={openEditor} />
+          </QueryState>
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => (item.labelKey ? 'header' : 'person')}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={contentStyle}
+        />
+      )}
+    </Screen>
+  );
 }

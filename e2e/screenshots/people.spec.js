@@ -1,0 +1,108 @@
+const { captureScreen, fillField, openApp, pressControl, test, VIEWPORTS } = require('../support');
+
+async function openPeopleTab(page, scenario) {
+  await openApp(page, { scenario });
+  await pressControl(page, 'People', 'tab');
+}
+
+async function addBorrowedEntry(page, { amount, title }) {
+  await pressControl(page, 'New entry');
+  await pressControl(page, 'I borrowed', 'radio');
+  await fillField(page, 'Amount', amount);
+  await fillField(page, 'Title', title);
+  await pressControl(page, 'Save');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+}
+
+test('adding and deleting a person', async ({ page }) => {
+  await openPeopleTab(page);
+  await captureScreen(page, 'people-empty');
+  await pressControl(page, 'Add person');
+  await captureScreen(page, 'person-editor-empty');
+  await pressControl(page, /^Import from contacts/);
+  await pressControl(page, 'Deny access');
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'person-editor-denied');
+  await pressControl(page, /^Import from contacts/);
+  await pressControl(page, 'Zoë Moreau');
+  await captureScreen(page, 'person-editor-contact');
+  await pressControl(page, 'Save');
+
+  await pressControl(page, 'Add person');
+  await fillField(page, 'Name', 'zoe moreau');
+  await captureScreen(page, 'person-editor-duplicate');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Discard');
+
+  await pressControl(page, /^Zoë Moreau/);
+  await captureScreen(page, 'person-empty');
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Delete person');
+  await captureScreen(page, 'person-delete');
+});
+
+test('the people list and each kind of person', async ({ page }) => {
+  await openPeopleTab(page, 'sample');
+  await captureScreen(page, 'people');
+  await fillField(page, 'Search people', 'Noor');
+  await captureScreen(page, 'people-no-results');
+  await pressControl(page, 'Clear search');
+
+  const statesByName = { Sam: 'money', Mei: 'currencies', Jonas: 'items', Mum: 'all-square' };
+  for (const [name, state] of Object.entries(statesByName)) {
+    await pressControl(page, new RegExp(`^${name},`));
+    await captureScreen(page, `person-${state}`);
+    await pressControl(page, 'Back');
+  }
+  await pressControl(page, /^Mum,/);
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Delete person');
+  await captureScreen(page, 'person-delete-blocked');
+});
+
+test('settling up', async ({ page }) => {
+  await openPeopleTab(page, 'sample');
+  await pressControl(page, /^Sam,/);
+  await pressControl(page, 'Settle up');
+  await fillField(page, 'Amount', '100.00');
+  await captureScreen(page, 'settle-up');
+  await fillField(page, 'Amount', '300');
+  await captureScreen(page, 'settle-up-too-much');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Discard');
+
+  await addBorrowedEntry(page, { amount: '270', title: 'Sofa' });
+  await captureScreen(page, 'person-even');
+  await pressControl(page, 'Settle up');
+  await captureScreen(page, 'settle-up-offset-only');
+  await pressControl(page, 'Close');
+
+  await addBorrowedEntry(page, { amount: '85', title: 'Electricity' });
+  await captureScreen(page, 'person-both-ways');
+  await pressControl(page, 'Settle up');
+  await captureScreen(page, 'settle-up-offset');
+  await pressControl(page, 'Record payment');
+  await captureScreen(page, 'person-settled');
+});
+
+test('a person with a long history', async ({ page }) => {
+  await openPeopleTab(page, 'large');
+  await captureScreen(page, 'people-large');
+  await pressControl(page, /^Aiko Berg,/);
+  await captureScreen(page, 'person-large');
+});
+
+for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+  test(`people with extreme content on a ${size} screen`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openPeopleTab(page, 'extremes');
+    await captureScreen(page, `people-${size}`);
+    await pressControl(page, /^Maximiliana/);
+    await captureScreen(page, `person-${size}`);
+    await pressControl(page, 'Settle up');
+    await captureScreen(page, `settle-up-${size}`);
+    await pressControl(page, 'Close');
+    await pressControl(page, 'Edit');
+    await captureScreen(page, `person-editor-${size}`);
+  });
+}
