@@ -3,12 +3,15 @@ import { createFakeSyncStore } from '../../dev/fakes/syncStore';
 import { updateSettings } from '../../src/services/settings';
 import { purgeDeletedRecords } from '../../src/services/sync/purge';
 import { runSync } from '../../src/services/sync/syncRun';
+import { openSqlConnection } from '../support/sqlConnection';
 import { createTestContext } from '../support/testContext';
 import { createFaultyStore } from './faultyStore';
 import { assertInvariants } from './invariants';
 import { createRandomSource } from './randomSource';
 import { performUserOperation } from './userOperations';
 
+const DEVICE_COUNT = 3;
+const PRO_DEVICE_COUNT = 2;
 const STEPS_PER_PHASE = 40;
 const FINAL_ROUND_COUNT = 2;
 const HOUR_MS = 3_600_000;
@@ -16,9 +19,21 @@ const DAY_MS = 24 * HOUR_MS;
 const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
 const OFFLINE_DURATION_MS = 45 * DAY_MS;
 
-async function createDevice(world, { isPro }) {
+// An open sql.js database is never garbage collected, so each simulation empties and reuses those of the last.
+const connections = [];
+
+async function getEmptyConnection(deviceIndex) {
+  const connection = (connections[deviceIndex] ??= await openSqlConnection());
+  const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  await connection.execAsync(`${tables.map(({ name }) => `DROP TABLE ${name};`).join('')} PRAGMA user_version = 0`);
+  return connection;
+}
+
+async function createDevice(world, deviceIndex) {
+  const isPro = deviceIndex < PRO_DEVICE_COUNT;
+  const connection = await getEmptyConnection(deviceIndex);
   const syncStore = createFaultyStore(world.store.createPeerStore(), world);
-  const device = await createTestContext({ isPro, syncStore, createId: world.random.createId });
+  const device = await createTestContext({ isPro, connection, syncStore, createId: world.random.createId });
   // Reminders and widgets do not affect sync, and would take most of the run time.
   device.commitListeners.clear();
   device.clock.advanceTime(world.random.getInteger(2 * MAX_CLOCK_SKEW_MS) - MAX_CLOCK_SKEW_MS);
@@ -82,7 +97,7 @@ export async function runSimulation(seed) {
   const history = { createdIds: new Set(), deletedIds: new Set(), replacedTitles: new Set(), photos: new Map() };
   const world = { random: createRandomSource(seed), store: createFakeSyncStore(), puts: [], hasFaults: true, history };
   const devices = [];
-  for (const isPro of [true, true, false]) devices.push(await createDevice(world, { isPro }));
+  while (devices.length < DEVICE_COUNT) devices.push(await createDevice(world, devices.length));
 
   await performSteps(world, devices, HOUR_MS);
   const offlineDevice = world.random.pickValue(devices);
@@ -98,7 +113,7 @@ export async function runSimulation(seed) {
   for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) {
     for (const device of devices) await syncDevice(device);
   }
-  const blankDevice = await createDevice(world, { isPro: false });
+  const blankDevice = await createDevice(world, DEVICE_COUNT);
   await syncDevice(blankDevice);
   devices.push(blankDevice);
 

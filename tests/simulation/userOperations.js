@@ -1,3 +1,5 @@
+import { selectAttachments } from '../../src/db/attachments';
+import { selectRepayments } from '../../src/db/repayments';
 import { addCalendarDays } from '../../src/domain/calendarDates';
 import { AppError } from '../../src/domain/errors';
 import { completeEntry, createEntry, deleteEntry, reopenEntry, updateEntry } from '../../src/services/entries';
@@ -75,10 +77,15 @@ async function removePhoto({ device, random, history }, entry) {
 }
 
 async function removeEntry({ device, history }, entry) {
-  const unmatchedRepayments = (await getUnmatchedRepayments(device)).filter(({ entryId }) => entryId === entry.id);
-  await deleteEntry(device, entry.id);
-  const removedRecords = [entry, ...entry.repayments, ...unmatchedRepayments, ...entry.attachments];
-  removedRecords.forEach(({ id }) => history.deletedIds.add(id));
+  // The read and the delete are queued together, so that no concurrent merge adds a child between them.
+  const [knownChildren] = await Promise.all([
+    device.database.read(async (executor) => [
+      ...(await selectRepayments(executor, entry.id)),
+      ...(await selectAttachments(executor, entry.id)),
+    ]),
+    deleteEntry(device, entry.id),
+  ]);
+  [entry, ...knownChildren].forEach(({ id }) => history.deletedIds.add(id));
 }
 
 async function changePerson({ device, random, history }) {

@@ -1,3 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Switch, View } from 'react-native';
+import InlineError from '../../components/InlineError';
+import ListRow from '../../components/ListRow';
+import { useColors } from '../../components/useColors';
+import { useSyncStatus } from '../sync/useSyncStatus';
+import { useSyncToggle } from '../sync/useSyncToggle';
+
+/** The switch is beside the row's button, not inside it, so that screen readers reach both. */
 export default function CloudSyncRow() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { state, icon, tone, summary } = useSyncStatus();
+  const { setSyncEnabled, isRunning, errorMessage } = useSyncToggle();
+  const isOn = state !== 'off' || isRunning;
+
+  return (
+    <View>
+      <View className="flex-row">
+        <View className="flex-1">
+          <ListRow
+            icon={icon}
+            tone={tone === 'warning' ? 'warning' : 'primary'}
+            title={t('sync.title')}
+            subtitle={summary}
+            onPress={() => navigation.navigate('CloudSync')}
+          />
+        </View>
+        <View className="justify-center border-t border-border pl-3">
+          <Switch
+            aria-label={t('sync.title')}
+            value={isOn}
+            onValueChange={setSyncEnabled}
+            hitSlop={12}
+            trackColor={{ false: colors['foreground-muted'], true: colors.primary }}
+            thumbColor="white"
+          />
+        </View>
+      </View>
+      <InlineError message={errorMessage} className="pb-3" />
+    </View>
+  );
 }

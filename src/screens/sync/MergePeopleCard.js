@@ -1,3 +1,29 @@
-export default function MergePeopleCard() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
+import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { useOpenRoute } from '../../hooks/useRouteResult';
+import { getDuplicatePeople } from '../../services/sync/mergePeople';
+
+/** Offers on Person Detail to merge the person with another of the same name. Renders nothing when there is none. */
+export default function MergePeopleCard({ personId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openRoute = useOpenRoute();
+  const duplicate = useLedgerQuery(getDuplicatePeople, personId).data?.[0];
+  if (!duplicate) return null;
+
+  async function reviewMerge() {
+    const keptPersonId = await openRoute('MergePeople', { personId, otherPersonId: duplicate.id });
+    if (keptPersonId) navigation.setParams({ personId: keptPersonId });
+  }
+
+  return (
+    <Banner
+      icon="people-outline"
+      message={t('mergePeople.offer', { name: duplicate.name })}
+      actionLabel={t('mergePeople.review')}
+      onAction={reviewMerge}
+    />
+  );
 }

@@ -1,0 +1,56 @@
+import { selectRecordsById } from '../../src/db/records';
+import { getChangedFieldTimestamps } from '../../src/domain/fieldTimestamps';
+import { RECORD_SCHEMA_VERSION, toTombstone } from '../../src/domain/sync/records';
+import { encodeRecord, getRecordFileId } from '../../src/domain/sync/syncFiles';
+import { getHomeData } from '../../src/services/entryQueries';
+import { getToday } from '../../src/services/today';
+
+// Each change returns the records that another device would upload, given the first open money entry.
+
+function createRecord({ clock, createId }, type, fields) {
+  const metadata = { schemaVersion: RECORD_SCHEMA_VERSION, id: createId(), createdAt: clock.getNow() };
+  return { ...fields, ...metadata, type, deletedAt: null, fieldUpdatedAt: {} };
+}
+
+function createRepayment(appContext, entry, amountMinor) {
+  const fields = { entryId: entry.id, kind: 'payment', amountMinor, currency: entry.currency, note: 'Bank transfer' };
+  return createRecord(appContext, 'repayment', { ...fields, paidOn: getToday(appContext) });
+}
+
+function editEntry({ clock }, entry, changes) {
+  const timestamps = getChangedFieldTimestamps('entries', entry, changes, clock.getNow());
+  return { ...entry, ...changes, fieldUpdatedAt: { ...entry.fieldUpdatedAt, ...timestamps } };
+}
+
+export const SECOND_DEVICE_CHANGES = {
+  'Edit a title': (appContext, entry) => [editEntry(appContext, entry, { title: 'Edited on the tablet' })],
+  'Repay too much': (appContext, entry) => [createRepayment(appContext, entry, entry.amountMinor + 2000)],
+  'Repay a deleted entry': (appContext, entry) => [
+    createRepayment(appContext, entry, 1500),
+    toTombstone(entry, appContext.clock.getNow()),
+  ],
+  'Repay in the old currency': (appContext, entry) => [
+    createRepayment(appContext, entry, 2000),
+    editEntry(appContext, entry, { currency: entry.currency === 'USD' ? 'EUR' : 'USD' }),
+  ],
+  'Add the same name': (appContext, entry, personName) => {
+    const person = createRecord(appContext, 'person', { name: personName, note: 'Added on the tablet' });
+    return [person, createRecord(appContext, 'entry', { ...entry, personId: person.id, title: 'Taxi home' })];
+  },
+  'Use a newer app': (appContext, entry) => [{ ...entry, schemaVersion: RECORD_SCHEMA_VERSION + 1 }],
+};
+
+/** Uploads the change named `changeName` and syncs. Returns the title of the entry used, or null if none is open. */
+export async function applySecondDeviceChange(appContext, changeName) {
+  const { entries } = await getHomeData(appContext);
+  const summary = entries.find((entry) => entry.kind === 'money');
+  if (!summary) return null;
+
+  const records = await appContext.database.read((executor) => selectRecordsById(executor, 'entry', [summary.id]));
+  const peerStore = appContext.syncStore.createPeerStore();
+  for (const record of SECOND_DEVICE_CHANGES[changeName](appContext, records.get(summary.id), summary.personName)) {
+    await peerStore.put(getRecordFileId(record), encodeRecord(record));
+  }
+  await appContext.syncScheduler.syncNow();
+  return summary.title;
+}
