@@ -58,6 +58,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     await openApp(page, { scenario: 'freeTierLimits' });
     await pressControl(page, 'Settings', 'tab');
+    await page.getByLabel('Open entries: 10 of 10').waitFor();
     await captureScreen(page, `plan-free-${size}`);
     await pressControl(page, 'Upgrade');
     await captureScreen(page, `upgrade-${size}`);

@@ -14,8 +14,6 @@ import PurchaseActions from './PurchaseActions';
 import UpgradeHero from './UpgradeHero';
 import { usePurchase } from './usePurchase';
 
-const CLOSE_LABELS_BY_STAGE = { pending: 'upgrade.continueFree', unlocked: 'upgrade.continue', owned: 'common.done' };
-
 function getStage({ isPro, wasProOnMount, outcome }) {
   if (isPro) return wasProOnMount ? 'owned' : 'unlocked';
   return outcome === 'pending' ? 'pending' : 'offer';
@@ -45,7 +43,7 @@ export default function UpgradeScreen({ route }) {
     stage === 'offer' ? (
       <PurchaseActions purchase={purchase} />
     ) : (
-      <Button label={t(CLOSE_LABELS_BY_STAGE[stage])} onPress={closeScreen} />
+      <Button label={t(stage === 'unlocked' ? 'upgrade.continue' : 'common.done')} onPress={closeScreen} />
     );
 
   // With very large text, a fixed footer would leave no room for the content, so the actions scroll with it.
