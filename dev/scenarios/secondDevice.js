@@ -1,4 +1,5 @@
 import { selectRecordsById } from '../../src/db/records';
+import { selectRepayments } from '../../src/db/repayments';
 import { getChangedFieldTimestamps } from '../../src/domain/fieldTimestamps';
 import { RECORD_SCHEMA_VERSION, toTombstone } from '../../src/domain/sync/records';
 import { encodeRecord, getRecordFileId } from '../../src/domain/sync/syncFiles';
@@ -25,20 +26,27 @@ function editEntry({ clock }, entry, changes) {
 export const SECOND_DEVICE_CHANGES = {
   'Edit a title': (appContext, entry) => [editEntry(appContext, entry, { title: 'Edited on the tablet' })],
   'Repay too much': (appContext, entry) => [createRepayment(appContext, entry, entry.amountMinor + 2000)],
-  'Repay a deleted entry': (appContext, entry) => [
+  'Repay a deleted entry': (appContext, entry, { repayments }) => [
     createRepayment(appContext, entry, 1500),
-    toTombstone(entry, appContext.clock.getNow()),
+    ...[entry, ...repayments].map((record) => toTombstone(record, appContext.clock.getNow())),
   ],
   'Repay in the old currency': (appContext, entry) => [
     createRepayment(appContext, entry, 2000),
     editEntry(appContext, entry, { currency: entry.currency === 'USD' ? 'EUR' : 'USD' }),
   ],
-  'Add the same name': (appContext, entry, personName) => {
+  'Add the same name': (appContext, entry, { personName }) => {
     const person = createRecord(appContext, 'person', { name: personName, note: 'Added on the tablet' });
     return [person, createRecord(appContext, 'entry', { ...entry, personId: person.id, title: 'Taxi home' })];
   },
   'Use a newer app': (appContext, entry) => [{ ...entry, schemaVersion: RECORD_SCHEMA_VERSION + 1 }],
 };
+
+async function selectEntryRecords(executor, entryId) {
+  const repaymentIds = (await selectRepayments(executor, entryId)).map(({ id }) => id);
+  const repaymentsById = await selectRecordsById(executor, 'repayment', repaymentIds);
+  const entriesById = await selectRecordsById(executor, 'entry', [entryId]);
+  return { entry: entriesById.get(entryId), repayments: [...repaymentsById.values()] };
+}
 
 /** Uploads the change named `changeName` and syncs. Returns the title of the entry used, or null if none is open. */
 export async function applySecondDeviceChange(appContext, changeName) {
@@ -46,9 +54,10 @@ export async function applySecondDeviceChange(appContext, changeName) {
   const summary = entries.find((entry) => entry.kind === 'money');
   if (!summary) return null;
 
-  const records = await appContext.database.read((executor) => selectRecordsById(executor, 'entry', [summary.id]));
+  const { entry, repayments } = await appContext.database.read((executor) => selectEntryRecords(executor, summary.id));
+  const details = { repayments, personName: summary.personName };
   const peerStore = appContext.syncStore.createPeerStore();
-  for (const record of SECOND_DEVICE_CHANGES[changeName](appContext, records.get(summary.id), summary.personName)) {
+  for (const record of SECOND_DEVICE_CHANGES[changeName](appContext, entry, details)) {
     await peerStore.put(getRecordFileId(record), encodeRecord(record));
   }
   await appContext.syncScheduler.syncNow();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import InlineError from '../../components/InlineError';
 import ListRow from '../../components/ListRow';
-import { useColors } from '../../components/useColors';
+import ToggleSwitch from '../../components/ToggleSwitch';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useSyncToggle } from '../sync/useSyncToggle';
 
@@ -11,7 +11,6 @@ import { useSyncToggle } from '../sync/useSyncToggle';
 export default function CloudSyncRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const colors = useColors();
   const { state, icon, tone, summary } = useSyncStatus();
   const { setSyncEnabled, isRunning, errorMessage } = useSyncToggle();
   const isOn = state !== 'off' || isRunning;
@@ -29,14 +28,7 @@ export default function CloudSyncRow() {
           />
         </View>
         <View className="justify-center border-t border-border pl-3">
-          <Switch
-            aria-label={t('sync.title')}
-            value={isOn}
-            onValueChange={setSyncEnabled}
-            hitSlop={12}
-            trackColor={{ false: colors['foreground-muted'], true: colors.primary }}
-            thumbColor="white"
-          />
+          <ToggleSwitch label={t('sync.title')} isOn={isOn} onChange={setSyncEnabled} />
         </View>
       </View>
       <InlineError message={errorMessage} className="pb-3" />

@@ -44,7 +44,7 @@ export default function SyncStatusLine() {
         <StatusLink
           icon={icon}
           tone={tone}
-          label={state === 'syncing' ? summary : t('sync.homeLine', { status: summary })}
+          label={needsAction ? t('sync.homeLine', { status: summary }) : summary}
           routeName="CloudSync"
         />
       )}

@@ -11,7 +11,6 @@ export default function UnmatchedRepaymentCard({ repayment, onOpenEntry, onDismi
   const { t } = useTranslation();
   const { formatAmountNumber, formatDate } = useFormatters();
   const { amountMinor, currency, entryCurrency, entryTitle, note, paidOn, personName, reason } = repayment;
-  const entryDescription = [personName, entryTitle].filter(Boolean).join(' · ');
 
   return (
     <View className="gap-3 rounded-row border border-border bg-surface p-4">
@@ -23,7 +22,12 @@ export default function UnmatchedRepaymentCard({ repayment, onOpenEntry, onDismi
           </AppText>
         </View>
         <AmountText number={formatAmountNumber(amountMinor, currency)} unit={currency} size={28} />
-        {entryDescription !== '' && <AppText variant="label">{entryDescription}</AppText>}
+        {personName !== null && (
+          <AppText variant="rowTitle" numberOfLines={1}>
+            {personName}
+          </AppText>
+        )}
+        {entryTitle !== null && <AppText numberOfLines={2}>{entryTitle}</AppText>}
         {note !== null && <AppText color="foreground-muted">{t('unmatchedRepayments.note', { note })}</AppText>}
       </View>
       <AppText variant="caption" color="foreground-muted" className="border-t border-border pt-3">
