@@ -26,6 +26,15 @@ test('shows the PDF of an entry', async ({ page }) => {
   await expect(statement.getByText('50.00 EUR of 80.00 EUR paid back so far')).toBeVisible();
 });
 
+test('shows the PDF of a person', async ({ page }) => {
+  await pressControl(page, 'People', 'tab');
+  await pressControl(page, /^Sam/);
+  await pressControl(page, 'PDF');
+
+  const statement = page.getByTitle('PDF preview').contentFrame();
+  await expect(statement.getByText('270.00 EUR')).toBeVisible();
+});
+
 test('passes an edited message to the share sheet', async ({ page }) => {
   await pressControl(page, /Concert tickets/);
   await pressControl(page, 'Message');

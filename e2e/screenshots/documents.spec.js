@@ -9,6 +9,10 @@ function failAdapterMethod(page, adapterName, methodName) {
   );
 }
 
+function waitForStatement(page) {
+  return page.getByTitle('PDF preview').contentFrame().getByText('Made with Lendkeep').waitFor();
+}
+
 test('message about an entry', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
   await pressControl(page, /Concert tickets/);
@@ -43,11 +47,24 @@ test('PDF of an entry', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
   await pressControl(page, /Concert tickets/);
   await pressControl(page, 'PDF');
+  await waitForStatement(page);
   await captureScreen(page, 'pdf-entry');
   await pressControl(page, 'Done');
   await failAdapterMethod(page, 'printer', 'printToFile');
   await pressControl(page, 'PDF');
   await captureScreen(page, 'pdf-error');
+});
+
+test('message and PDF about a person', async ({ page }) => {
+  await openApp(page, { scenario: 'sample' });
+  await pressControl(page, 'People', 'tab');
+  await pressControl(page, /^Mei/);
+  await pressControl(page, 'Message');
+  await captureScreen(page, 'message-person');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'PDF');
+  await waitForStatement(page);
+  await captureScreen(page, 'pdf-person');
 });
 
 test('CSV export', async ({ page }) => {

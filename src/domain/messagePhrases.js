@@ -11,6 +11,11 @@ const NAME_PREFIXES = new Set(
 const TRAILING_PUNCTUATION = /([^\s.,;:!?…])[\s.,;:!?…]+$/;
 const LEADING_DETERMINER = /^(?:a|an|the|my|your|his|her|our|their|some|that|those)(?= )/i;
 const LEADING_POSSESSIVE = /^\S+(?:['’]s|s['’]) /;
+// Before a capital, the word may start a proper noun, as in "His Dark Materials".
+const THIRD_PERSON_POSSESSIVE = /^(?:[Hh]is|[Hh]er|[Tt]heir) (?!\p{Lu})/u;
+
+const RIGHT_TO_LEFT_LINE_START = /^[^\p{L}\n]*[\u0590-\u08ff]/gmu;
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Returns the name that a greeting uses: "Sam" for "Sam Berg" or "Sam (work)", but all of "Aunt May". */
 export function getGreetingName(name) {
@@ -42,4 +47,16 @@ export function getPurposePhrase(title) {
 export function getItemPhrase(title) {
   const text = toInlineTitle(title).replace(/^an? /, '');
   return { text, needsDeterminer: !LEADING_DETERMINER.test(text) && !LEADING_POSSESSIVE.test(text) };
+}
+
+/** Removes the words that name the owner from the title of an item: "Priya’s ladder" or "Her ladder" is "ladder". */
+export function removeOwnerPrefix(title, ownerName) {
+  const name = getGreetingName(ownerName).toLowerCase();
+  const prefix = [`${name}’s `, `${name}'s `].find((possessive) => title.toLowerCase().startsWith(possessive));
+  return prefix ? title.slice(prefix.length) : title.replace(THIRD_PERSON_POSSESSIVE, '');
+}
+
+/** Messaging apps take a line's direction from its first letter, so a Hebrew or Arabic name would reverse the line. */
+export function forceLeftToRight(text) {
+  return text.replace(RIGHT_TO_LEFT_LINE_START, `${LEFT_TO_RIGHT_MARK}$&`);
 }

@@ -1,4 +1,10 @@
-import { getGreetingName, getItemPhrase, getPurposePhrase } from '../../src/domain/messagePhrases';
+import {
+  forceLeftToRight,
+  getGreetingName,
+  getItemPhrase,
+  getPurposePhrase,
+  removeOwnerPrefix,
+} from '../../src/domain/messagePhrases';
 
 test.each([
   ['Sam', 'Sam'],
@@ -39,4 +45,18 @@ test.each([
   ['Dad’s saw', 'Dad’s saw', false],
 ])('phrases the item %s as %s with needsDeterminer %s', (title, text, needsDeterminer) => {
   expect(getItemPhrase(title)).toEqual({ text, needsDeterminer });
+});
+
+test.each([
+  ['Priya’s ladder', 'ladder'],
+  ["priya's Kindle", 'Kindle'],
+  ['Her ladder', 'ladder'],
+  ['Dad’s saw', 'Dad’s saw'],
+  ['His Dark Materials', 'His Dark Materials'],
+])('reduces the title %s of an item that Priya owns to %s', (title, expectedTitle) => {
+  expect(removeOwnerPrefix(title, 'Priya Rao')).toBe(expectedTitle);
+});
+
+test('adds a left-to-right mark only to lines whose first letter is right-to-left', () => {
+  expect(forceLeftToRight('محمد, hello\n\n• אוהל\nHi محمد')).toBe('\u200eمحمد, hello\n\n\u200e• אוהל\nHi محمد');
 });

@@ -106,6 +106,20 @@ describe('Share Message', () => {
   });
 });
 
+test('offers one message about everything that is open with a person', async () => {
+  await createTestEntry(appContext, { title: 'Dinner' });
+  await createTestEntry(appContext, { kind: 'item', title: 'Ladder', direction: 'borrowed' });
+  await renderApp(appContext);
+
+  await pressControl('People', 'tab');
+  await pressControl(/^Sam/);
+  await pressControl('Message');
+
+  expect(screen.getByLabelText('Message text')).toHaveDisplayValue(
+    /I lent you:\s• 50.00 EUR for Dinner\s+You lent me:\s• Ladder/,
+  );
+});
+
 describe('PDF', () => {
   beforeEach(openEntryDetail);
 

@@ -55,6 +55,7 @@ test.each([
   [{ title: 'My blue tent' }, 'return my blue tent by'],
   [{ title: 'Clamps', quantity: 3 }, 'return my 3 × Clamps by'],
   [{ title: 'Ladder', direction: 'borrowed' }, 'returning your Ladder.'],
+  [{ title: 'Sam’s ladder', direction: 'borrowed' }, 'returning your ladder.'],
 ])('fits the item %j into the sentence', async (fields, expectedText) => {
   const entry = await createTestEntry(appContext, { kind: 'item', dueOn: '2027-01-17', ...fields });
 

@@ -14,6 +14,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { getMessages, MESSAGE_TONES, shareMessage } from '../../services/messages/messages';
 import EntryNotFoundState from '../shared/EntryNotFoundState';
+import PersonNotFoundState from '../shared/PersonNotFoundState';
 import QueryState from '../shared/QueryState';
 import { useEntryText } from '../shared/useEntryText';
 import MessageBubble from './MessageBubble';
@@ -90,9 +91,7 @@ export default function ShareMessageSheet({ route }) {
   if (query.data) return <MessageForm {...query.data} />;
   return (
     <Sheet title={t('actions.message')}>
-      <QueryState query={query}>
-        <EntryNotFoundState />
-      </QueryState>
+      <QueryState query={query}>{route.params.entryId ? <EntryNotFoundState /> : <PersonNotFoundState />}</QueryState>
     </Sheet>
   );
 }

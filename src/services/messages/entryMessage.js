@@ -1,6 +1,6 @@
 import { getDueGroup } from '../../domain/dueDates';
 import { hasCustomTitle } from '../../domain/entries';
-import { getItemPhrase, getPurposePhrase } from '../../domain/messagePhrases';
+import { getItemPhrase, getPurposePhrase, removeOwnerPrefix } from '../../domain/messagePhrases';
 import { i18n } from '../../locales/i18n';
 import { formatTitle } from '../documents/documentFormat';
 
@@ -24,8 +24,9 @@ export function formatDueDate({ dueOn }, format) {
   return dueOn && format.formatDate(dueOn, { style: 'long', today: format.today });
 }
 
-function describeItem({ title, quantity, direction }) {
-  const { text, needsDeterminer } = getItemPhrase(title);
+function describeItem({ title, quantity, direction, personName }) {
+  const itemTitle = direction === 'borrowed' ? removeOwnerPrefix(title, personName) : title;
+  const { text, needsDeterminer } = getItemPhrase(itemTitle);
   const item = formatTitle({ title: text, quantity });
   return needsDeterminer ? i18n.t(`message.subject.item.${direction}`, { item }) : item;
 }

@@ -1,7 +1,7 @@
 import { selectEntry, selectOpenEntries } from '../../db/entries';
 import { selectPerson } from '../../db/people';
 import { AppError } from '../../domain/errors';
-import { getGreetingName } from '../../domain/messagePhrases';
+import { forceLeftToRight, getGreetingName } from '../../domain/messagePhrases';
 import { i18n } from '../../locales/i18n';
 import { attachRepayments } from '../documents/documentEntries';
 import { getDocumentFormat } from '../documents/documentFormat';
@@ -39,7 +39,7 @@ export async function getMessages(appContext, { entryId, personId }) {
       entries.length === 1
         ? composeEntryMessage(entries[0], tone, format)
         : composePersonMessage(entries, tone, format);
-    return `${i18n.t(`message.${tone}.greeting`, { name })} ${body}`;
+    return forceLeftToRight(`${i18n.t(`message.${tone}.greeting`, { name })} ${body}`);
   }
   return { personName, messagesByTone: Object.fromEntries(MESSAGE_TONES.map((tone) => [tone, composeMessage(tone)])) };
 }
