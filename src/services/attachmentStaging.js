@@ -55,9 +55,13 @@ export async function stageAttachments(appContext, sourceUris, kind) {
   }
 }
 
-/** Cleans up after edits that ended with the process. Runs at launch; `draftAttachmentIds` stay staged. */
+/** Cleans up at launch after edits that ended with the process; `draftAttachmentIds` stay staged. Never rejects. */
 export async function sweepStagedAttachments(appContext, draftAttachmentIds) {
-  const stagedIds = await listStagedIds(appContext.files);
-  const abandonedIds = stagedIds.filter((id) => !draftAttachmentIds.includes(id));
-  await unstageAttachments(appContext, abandonedIds);
+  try {
+    const stagedIds = await listStagedIds(appContext.files);
+    const abandonedIds = stagedIds.filter((id) => !draftAttachmentIds.includes(id));
+    await unstageAttachments(appContext, abandonedIds);
+  } catch (error) {
+    console.warn('Listing the staged attachments failed; the sweep at the next launch retries', error);
+  }
 }

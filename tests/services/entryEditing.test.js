@@ -114,6 +114,7 @@ describe('updateEntry', () => {
   test('replaces one of 10 attachments', async () => {
     const attachments = buildAttachments(11);
     await updateEntry(appContext, entry.id, { addedAttachments: attachments.slice(0, 10) });
+    appContext.clock.setNow('2027-01-11T08:00:00Z');
 
     await updateEntry(appContext, entry.id, {
       addedAttachments: [attachments[10]],
