@@ -1,6 +1,13 @@
 const { captureScreen, expect, openApp, pressControl, test, VIEWPORTS } = require('../support');
 const { openAppWithSync, pressDevControls } = require('../syncSupport');
 
+function findDuplicateName(page) {
+  return page.evaluate(async () => {
+    const sql = 'SELECT name FROM people GROUP BY name HAVING COUNT(*) > 1';
+    return (await globalThis.appContext.database.read((executor) => executor.getFirst(sql)))?.name;
+  });
+}
+
 test('turning sync on', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
   await pressControl(page, 'Settings', 'tab');
@@ -74,15 +81,14 @@ for (const [scenario, suffix] of [
     if (suffix) await page.setViewportSize(VIEWPORTS.small);
     await openAppWithSync(page, scenario);
     await pressDevControls(page, 'Add the same name');
-    const name = await page.evaluate(async () => {
-      const sql = 'SELECT name FROM people GROUP BY name HAVING COUNT(*) > 1';
-      return (await globalThis.appContext.database.read((executor) => executor.getFirst(sql))).name;
-    });
+    await expect.poll(() => findDuplicateName(page)).toBeDefined();
+    const name = await findDuplicateName(page);
     await pressControl(page, 'People', 'tab');
     await page.getByRole('button', { name }).first().click();
     await page.getByRole('button', { name: 'Compare and merge' }).scrollIntoViewIfNeeded();
     await captureScreen(page, `merge-people-card${suffix}`);
     await pressControl(page, 'Compare and merge');
+    await page.getByRole('button', { name: 'Merge into one' }).waitFor();
     await captureScreen(page, `merge-people${suffix}`);
   });
 }

@@ -47,6 +47,16 @@ describe('records', () => {
     expect(await getEntryDetail(tablet, entry.id)).toMatchObject({ personName: 'Sam', remainingMinor: 5000 });
   });
 
+  test('copies the longest texts and the largest amount that the forms allow', async () => {
+    const fields = { title: '🎸'.repeat(100), note: 'é\n'.repeat(2499) + 'é!', amountMinor: 9_999_999_999_999 };
+    const personName = '🎸'.repeat(80);
+    const { id } = await createTestEntry(phone, { ...fields, personName });
+
+    await syncDevices(phone, tablet);
+
+    expect(await getEntryDetail(tablet, id)).toMatchObject({ ...fields, personName });
+  });
+
   test('makes one call when there is nothing to do', async () => {
     expect(await countSyncCalls(tablet)).toEqual(IDLE_CALL_COUNTS);
   });

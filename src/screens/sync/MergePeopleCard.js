@@ -21,7 +21,7 @@ export default function MergePeopleCard({ person }) {
   return (
     <Banner
       icon="people-outline"
-      message={t('mergePeople.offer', { name: duplicate.name })}
+      message={t('mergePeople.offer')}
       actionLabel={t('mergePeople.review')}
       onAction={reviewMerge}
     />

@@ -57,7 +57,7 @@ export default function MergePeopleSheet({ navigation, route }) {
     runAction(async (appContext) => {
       const keptPersonId = await mergePeople(appContext, personId, otherPersonId);
       playSaveHaptic();
-      showSnackbar({ message: t('mergePeople.merged', { name: people[0].name }) });
+      showSnackbar({ message: t('mergePeople.merged') });
       closeWithResult(keptPersonId);
     });
   }
@@ -99,7 +99,7 @@ export default function MergePeopleSheet({ navigation, route }) {
         ))}
       </GroupCard>
       <AppText color="foreground-muted" className="px-1 pb-1">
-        {t('mergePeople.explanation', { name: people[0].name })}
+        {t('mergePeople.explanation')}
       </AppText>
     </Sheet>
   );
