@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '../../src/constants/limits';
 import { CURRENCIES, getDecimalPlaces } from '../../src/domain/currencies';
 import { formatAmount, formatAmountInput, formatPlainAmount, parseAmount } from '../../src/domain/money';

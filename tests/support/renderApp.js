@@ -30,7 +30,8 @@ export function advanceTimers(durationMs) {
 
 /** Mounts the whole app on a context from `createTestContext`. */
 export async function renderApp(appContext) {
-  render(<App appContext={Object.assign(appContext, { DateTimePicker: FakeDateTimePicker })} />);
+  appContext.DateTimePicker ??= FakeDateTimePicker;
+  render(<App appContext={appContext} />);
   await runAndSettle();
 }
 

@@ -1,0 +1,38 @@
+import { searchCurrencies } from '../../src/domain/currencies';
+import { getRepaymentPresets } from '../../src/domain/entries';
+import { getChangedFieldTimestamps } from '../../src/domain/fieldTimestamps';
+import { normalizeSearchText } from '../../src/domain/text';
+
+test('offers all, half and the previous amount for a repayment', () => {
+  expect(getRepaymentPresets({ remainingMinor: 1001, repayments: [{ amountMinor: 200 }] })).toEqual([
+    { preset: 'all', amountMinor: 1001 },
+    { preset: 'half', amountMinor: 500 },
+    { preset: 'previous', amountMinor: 200 },
+  ]);
+});
+
+test('offers no repayment preset of zero or above the remaining balance', () => {
+  expect(getRepaymentPresets({ remainingMinor: 1, repayments: [{ amountMinor: 200 }] })).toEqual([
+    { preset: 'all', amountMinor: 1 },
+  ]);
+});
+
+test('advances a field timestamp when the clock is behind it', () => {
+  const record = { name: 'Sam', note: null, createdAt: 100, fieldUpdatedAt: { name: 500 } };
+
+  expect(getChangedFieldTimestamps('people', record, { name: 'Samuel', note: null }, 200)).toEqual({ name: 501 });
+});
+
+test.each([
+  [' Zoë ', 'zoe'],
+  ['ŁUKASZ  Søren', 'lukasz soren'],
+  ['Νίκος', 'νικοσ'],
+  ['İpek', 'ipek'],
+  ['O’Brien', "o'brien"],
+])('normalizes the search text "%s" to "%s"', (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});
+
+test('lists a currency whose code matches before those whose name does', () => {
+  expect(searchCurrencies('ron').map(({ code }) => code)).toEqual(['RON', 'DKK', 'ISK', 'NOK', 'SEK']);
+});
