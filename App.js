@@ -12,6 +12,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ColorsProvider } from './src/components/useColors';
 import { useStartup } from './src/hooks/lifecycle/useStartup';
 import { AppContext } from './src/hooks/useAppContext';
 import { i18n } from './src/locales/i18n';
@@ -53,8 +54,10 @@ export default function App({ appContext, children }) {
           <I18nextProvider i18n={i18n}>
             <AppContext value={appContext}>
               <StatusBar style="auto" />
-              <StartupGate appContext={appContext} />
-              {children}
+              <ColorsProvider>
+                <StartupGate appContext={appContext} />
+                {children}
+              </ColorsProvider>
             </AppContext>
           </I18nextProvider>
         </KeyboardProvider>

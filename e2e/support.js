@@ -34,6 +34,7 @@ function fillField(page, name, text) {
 async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
     // Images decode and lists measure themselves over several frames.
     await page.waitForTimeout(350);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });

@@ -4,3 +4,11 @@ textarea {
   outline: none;
   caret-color: var(--color-primary);
 }
+
+/* On a phone, a multiline input grows with its text, and text shrinks below the width of its longest word. */
+textarea {
+  field-sizing: content;
+}
+:where([dir='auto']) {
+  min-width: 0;
+}

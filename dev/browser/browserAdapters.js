@@ -1,5 +1,6 @@
 import './browser.css';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 import { openConnection } from '../../src/adapters/database';
 import { clock, getLocale } from '../../src/adapters/device';
 import FakeDateTimePicker from '../fakes/DateTimePicker';
@@ -12,6 +13,9 @@ import { createBrowserSharing } from './sharing';
 
 /** Returns what `createDeviceAdapters` does, with stand-ins for the APIs that a browser lacks. */
 export function createBrowserAdapters() {
+  // react-native-web has no system settings to open.
+  Linking.openSettings = async () => window.alert('On a phone, this opens Lendkeep in the system settings.');
+
   const files = createBrowserFiles();
   return {
     openConnection,

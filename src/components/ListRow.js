@@ -5,9 +5,19 @@ import IconTile from './IconTile';
 
 /**
  * A row of a `GroupCard`. With `onPress` it is a button with a chevron, which `trailing` replaces. `isSelected`, true
- * or false, makes it a radio button.
+ * or false, makes it a radio button. `accessibilityLabel` is for a `trailing` that carries meaning.
  */
-export default function ListRow({ icon, tone = 'primary', title, subtitle, value, trailing, isSelected, onPress }) {
+export default function ListRow({
+  icon,
+  tone = 'primary',
+  title,
+  subtitle,
+  value,
+  trailing,
+  isSelected,
+  accessibilityLabel,
+  onPress,
+}) {
   const isRadio = isSelected !== undefined;
   const rowClass = 'min-h-[56px] flex-row items-center gap-3 border-t border-border py-2.5';
   const content = (
@@ -43,7 +53,7 @@ export default function ListRow({ icon, tone = 'primary', title, subtitle, value
     <Pressable
       role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className={`${rowClass} active:opacity-60`}
     >

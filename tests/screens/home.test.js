@@ -22,7 +22,7 @@ async function renderHome(...entryFields) {
 
 const getRow = (name) => screen.getByRole('button', { name });
 const queryRow = (name) => screen.queryByRole('button', { name });
-const longPressRow = (name) => runAndSettle(() => fireEvent(getRow(name), 'longPress'));
+const longPressRow = (name) => runAndSettle(() => void fireEvent(getRow(name), 'longPress'));
 
 describe('totals and filters', () => {
   test('shows gross totals per direction and currency, with item counts', async () => {

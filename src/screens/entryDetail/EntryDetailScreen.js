@@ -40,8 +40,10 @@ function EntryDetailContent({ entry, navigation }) {
     onPress: actions.changeDueDate,
   };
   const reopenTile = { icon: 'arrow-undo-outline', label: t('actions.reopen'), onPress: actions.reopen };
+  const openEntryTile = entry.kind === 'money' ? settleTile : dueDateTile;
   const tiles = [
-    ...(entry.status === 'open' ? [messageTile, entry.kind === 'money' ? settleTile : dueDateTile] : [reopenTile]),
+    messageTile,
+    entry.status === 'open' ? openEntryTile : reopenTile,
     {
       icon: 'document-text-outline',
       label: t('actions.pdf'),

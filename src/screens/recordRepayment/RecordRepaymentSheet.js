@@ -1,22 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import { playSaveHaptic } from '../../components/haptics';
 import InlineError from '../../components/InlineError';
-import PickerField from '../../components/PickerField';
 import Sheet from '../../components/Sheet';
-import TextField from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
-import { useModals } from '../../hooks/useModals';
 import { getEntryDetail } from '../../services/entryQueries';
 import { deleteRepayments, recordRepayment } from '../../services/repayments';
 import { showSnackbar } from '../../store/snackbarStore';
 import AmountField from '../shared/AmountField';
 import EntryNotFoundState from '../shared/EntryNotFoundState';
+import PaymentDetailFields from '../shared/PaymentDetailFields';
 import QueryState from '../shared/QueryState';
 import { useEntryText } from '../shared/useEntryText';
 import AmountPresetChips from './AmountPresetChips';
@@ -25,9 +23,8 @@ import { useRepaymentForm } from './useRepaymentForm';
 
 function RepaymentForm({ entry, navigation }) {
   const { t } = useTranslation();
-  const { formatAmount, formatError, formatPastDate } = useFormatters();
+  const { formatAmount, formatError } = useFormatters();
   const { getPersonName, getSummary } = useEntryText();
-  const { pickDate } = useModals();
   const { runAction, error: saveError } = useAction();
   const { fields, input, errors, latestPaidOn, hasChanges, updateFields, setAmount } = useRepaymentForm(entry);
   const disableGuard = useDiscardGuard(hasChanges);
@@ -37,12 +34,6 @@ function RepaymentForm({ entry, navigation }) {
   // An overpayment shows at once. Other errors wait for Save, because "0" or "1," may be an amount half typed.
   const isOverpayment = errors.amount?.code === 'amountExceedsRemaining';
   const amountError = isOverpayment || hasSubmitted ? errors.amount : null;
-
-  async function changePaidOn() {
-    const limits = { minimumDate: entry.lentOn, maximumDate: latestPaidOn };
-    const paidOn = await pickDate({ title: t('repayment.date'), value: input.paidOn, ...limits });
-    if (paidOn) updateFields({ paidOn });
-  }
 
   function saveRepayment() {
     setHasSubmitted(true);
@@ -95,24 +86,14 @@ function RepaymentForm({ entry, navigation }) {
         onChangeText={(amountText) => updateFields({ amountText })}
       />
       <AmountPresetChips entry={entry} selectedMinor={input.amountMinor} onSelect={setAmount} />
-      <View className="flex-row flex-wrap gap-2">
-        <PickerField
-          isLabelHidden
-          icon="calendar-outline"
-          label={t('repayment.date')}
-          value={formatPastDate(input.paidOn)}
-          onPress={changePaidOn}
-        />
-        <TextField
-          isLabelHidden
-          label={t('repayment.note')}
-          placeholder={t('repayment.note')}
-          value={fields.note}
-          onChangeText={(note) => updateFields({ note })}
-          className="min-w-[150px] flex-1"
-        />
-      </View>
-      <InlineError message={formatError(errors.paidOn ?? errors.note)} />
+      <PaymentDetailFields
+        paidOn={input.paidOn}
+        note={fields.note}
+        minimumDate={entry.lentOn}
+        maximumDate={latestPaidOn}
+        errors={errors}
+        onChange={updateFields}
+      />
     </Sheet>
   );
 }
