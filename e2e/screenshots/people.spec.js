@@ -3,6 +3,17 @@ const { captureScreen, fillField, openApp, pressControl, test, VIEWPORTS } = req
 async function openPeopleTab(page, scenario) {
   await openApp(page, { scenario });
   await pressControl(page, 'People', 'tab');
+  await page.getByRole('heading', { name: scenario ? /^Open/ : 'Nobody here yet' }).waitFor();
+}
+
+async function openPerson(page, name) {
+  await pressControl(page, new RegExp(`^${name}`));
+  await page.getByRole('button', { name: 'New entry' }).waitFor();
+}
+
+async function openSettleUp(page) {
+  await pressControl(page, 'Settle up');
+  await page.getByRole('heading', { name: 'Earliest due first' }).waitFor();
 }
 
 async function addBorrowedEntry(page, { amount, title }) {
@@ -11,7 +22,7 @@ async function addBorrowedEntry(page, { amount, title }) {
   await fillField(page, 'Amount', amount);
   await fillField(page, 'Title', title);
   await pressControl(page, 'Save');
-  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.getByRole('button', { name: new RegExp(title) }).waitFor();
 }
 
 test('adding and deleting a person', async ({ page }) => {
@@ -34,11 +45,18 @@ test('adding and deleting a person', async ({ page }) => {
   await pressControl(page, 'Back');
   await pressControl(page, 'Discard');
 
-  await pressControl(page, /^Zoë Moreau/);
+  await openPerson(page, 'Zoë Moreau');
   await captureScreen(page, 'person-empty');
   await pressControl(page, 'More actions');
   await pressControl(page, 'Delete person');
   await captureScreen(page, 'person-delete');
+  await pressControl(page, 'Cancel');
+  await page.evaluate(() =>
+    globalThis.appContext.database.write((executor) => executor.run('UPDATE people SET deleted_at = 1')),
+  );
+  await pressControl(page, 'Edit');
+  await page.getByText('This person is gone').waitFor();
+  await captureScreen(page, 'person-not-found');
 });
 
 test('the people list and each kind of person', async ({ page }) => {
@@ -50,11 +68,11 @@ test('the people list and each kind of person', async ({ page }) => {
 
   const statesByName = { Sam: 'money', Mei: 'currencies', Jonas: 'items', Mum: 'all-square' };
   for (const [name, state] of Object.entries(statesByName)) {
-    await pressControl(page, new RegExp(`^${name},`));
+    await openPerson(page, name);
     await captureScreen(page, `person-${state}`);
     await pressControl(page, 'Back');
   }
-  await pressControl(page, /^Mum,/);
+  await openPerson(page, 'Mum');
   await pressControl(page, 'More actions');
   await pressControl(page, 'Delete person');
   await captureScreen(page, 'person-delete-blocked');
@@ -62,8 +80,8 @@ test('the people list and each kind of person', async ({ page }) => {
 
 test('settling up', async ({ page }) => {
   await openPeopleTab(page, 'sample');
-  await pressControl(page, /^Sam,/);
-  await pressControl(page, 'Settle up');
+  await openPerson(page, 'Sam');
+  await openSettleUp(page);
   await fillField(page, 'Amount', '100.00');
   await captureScreen(page, 'settle-up');
   await fillField(page, 'Amount', '300');
@@ -73,22 +91,23 @@ test('settling up', async ({ page }) => {
 
   await addBorrowedEntry(page, { amount: '270', title: 'Sofa' });
   await captureScreen(page, 'person-even');
-  await pressControl(page, 'Settle up');
+  await openSettleUp(page);
   await captureScreen(page, 'settle-up-offset-only');
   await pressControl(page, 'Close');
 
   await addBorrowedEntry(page, { amount: '85', title: 'Electricity' });
   await captureScreen(page, 'person-both-ways');
-  await pressControl(page, 'Settle up');
+  await openSettleUp(page);
   await captureScreen(page, 'settle-up-offset');
   await pressControl(page, 'Record payment');
+  await page.getByText('Nothing is open between you.').waitFor();
   await captureScreen(page, 'person-settled');
 });
 
 test('a person with a long history', async ({ page }) => {
   await openPeopleTab(page, 'large');
   await captureScreen(page, 'people-large');
-  await pressControl(page, /^Aiko Berg,/);
+  await openPerson(page, 'Aiko Berg');
   await captureScreen(page, 'person-large');
 });
 
@@ -97,9 +116,9 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     await openPeopleTab(page, 'extremes');
     await captureScreen(page, `people-${size}`);
-    await pressControl(page, /^Maximiliana/);
+    await openPerson(page, 'Maximiliana');
     await captureScreen(page, `person-${size}`);
-    await pressControl(page, 'Settle up');
+    await openSettleUp(page);
     await captureScreen(page, `settle-up-${size}`);
     await pressControl(page, 'Close');
     await pressControl(page, 'Edit');

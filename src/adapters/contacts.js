@@ -1,6 +1,7 @@
 // The legacy picker returns the chosen contact's fields. The current one returns a handle, whose reads need access to
 // the whole address book on iOS too.
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { AppError } from '../domain/errors';
 
@@ -13,6 +14,13 @@ function getDisplayName({ name, firstName, middleName, lastName, nickname, compa
   return [firstName, middleName, lastName].filter(Boolean).join(' ') || nickname || company || '';
 }
 
+// The iOS module copies the contact's photo to the app's cache. On Android these URIs belong to the address book.
+function deleteCachedPhotos({ image, rawImage }) {
+  for (const photo of [image, rawImage]) {
+    if (photo?.uri) new File(photo.uri).delete();
+  }
+}
+
 async function presentPicker() {
   // The iOS picker runs outside the app and needs no permission. On Android the module queries the address book.
   if (Platform.OS === 'android') {
@@ -21,6 +29,7 @@ async function presentPicker() {
   }
   const contact = await presentContactPickerAsync();
   if (!contact) return { status: 'cancelled' };
+  if (Platform.OS === 'ios') deleteCachedPhotos(contact);
   return { status: 'picked', contact: { name: getDisplayName(contact), contactId: contact.id } };
 }
 

@@ -1,4 +1,5 @@
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { createContacts } from '../../src/adapters/contacts';
 
@@ -40,6 +41,16 @@ describe('on iOS', () => {
     presentContactPickerAsync.mockResolvedValue({ id: 'A1', ...fields });
 
     expect(await contacts.pickContact()).toMatchObject({ contact: { name: expectedName } });
+  });
+
+  test('deletes the copy of the photo that the picker leaves in the cache', async () => {
+    const photo = new File(Paths.cache, 'A1-thumbnailImageData.png');
+    photo.write('photo');
+    presentContactPickerAsync.mockResolvedValue({ id: 'A1', firstName: 'Zoë', image: { uri: photo.uri } });
+
+    await contacts.pickContact();
+
+    expect(photo.exists).toBe(false);
   });
 
   test('reports a dismissed picker as cancelled', async () => {

@@ -72,11 +72,15 @@ export default function BalanceChart({ history }) {
         {width > 0 && <StepPlot history={history} width={width} />}
       </View>
       <View className="flex-row gap-2">
-        <AppText {...captionProps}>{startDate}</AppText>
+        <AppText {...captionProps} className="shrink-0">
+          {startDate}
+        </AppText>
         <AppText {...captionProps} className="flex-1 text-center">
           {t('personDetail.chart.peak', { amount: formatAmount(Math.max(highestMinor, -lowestMinor), currency) })}
         </AppText>
-        <AppText {...captionProps}>{t('common.today')}</AppText>
+        <AppText {...captionProps} className="shrink-0">
+          {t('common.today')}
+        </AppText>
       </View>
     </View>
   );

@@ -39,7 +39,9 @@ export default function PersonSummaryCard({ detail }) {
   return (
     <SummaryCard>
       <View className="flex-row items-center gap-3">
-        <Avatar name={person.name} size={50} />
+        <View className="rounded-full border border-primary-border">
+          <Avatar name={person.name} size={48} />
+        </View>
         <View className="flex-1 items-start">
           <AppText role="heading" variant="heading" numberOfLines={3} className="max-w-full">
             {person.name}

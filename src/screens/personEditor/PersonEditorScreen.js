@@ -23,7 +23,7 @@ import PersonNotFoundState from '../shared/PersonNotFoundState';
 import QueryState from '../shared/QueryState';
 import ContactField from './ContactField';
 
-const AVATAR_SIZE = 72;
+const AVATAR_SIZE = 60;
 
 /** `person` has no `id` when it is new. */
 function PersonForm({ person, navigation }) {

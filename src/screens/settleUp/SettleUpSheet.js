@@ -90,11 +90,11 @@ function SettlementForm({ data, navigation }) {
     </>
   );
   return (
-    <Sheet title={t('settleUp.title')} subtitle={`${person.name} · ${getBalanceText(form.balance)}`} footer={footer}>
+    <Sheet title={t('settleUp.title')} subtitle={`${getBalanceText(form.balance)} · ${person.name}`} footer={footer}>
       <SettlementTermFields balances={balances} form={form} />
       {form.limits.payableMinor > 0 && (
         <View>
-          <AppText variant="section" color={direction} numberOfLines={2} className="px-1">
+          <AppText variant="section" color={direction} numberOfLines={1} className="px-1">
             {t(`settleUp.payer.${direction}`, { name: person.name })}
           </AppText>
           <AmountField
