@@ -39,7 +39,7 @@ function DueRow({ row, colors }) {
           </FlexWidget>
           <TextWidget
             text={row.detail}
-            maxLines={1}
+            maxLines={row.kind === 'money' ? 2 : 1}
             truncate="END"
             style={{ ...captionStyle, color: colors['foreground-muted'] }}
           />

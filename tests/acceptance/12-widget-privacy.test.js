@@ -29,7 +29,7 @@ test('the medium widget has no name or amount after choosing Counts only', async
 test('each mode is previewed with labelled examples while no entry has a due date', async () => {
   await openWidgetPrivacy(await createTestContext());
 
-  expect(screen.getByText('These are examples, as none of your entries has a due date.')).toBeOnTheScreen();
+  expect(screen.getByText('Examples, until an entry has a due date.')).toBeOnTheScreen();
   expect(screen.getAllByText(/^(Lent|AK|Alex Kim)$/).map((text) => text.props.children)).toEqual([
     'Lent',
     'AK',

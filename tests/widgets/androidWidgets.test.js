@@ -89,7 +89,7 @@ test('the card opens Home and each row opens its entry', async () => {
 });
 
 test.each([
-  ['Counts', ['LENDKEEP', 'All clear', 'Nothing is overdue or due today.']],
+  ['Counts', ['LENDKEEP', 'All clear', 'Nothing is due today.']],
   ['NextDue', ['NEXT DUE', 'Nothing due', 'Entries with a due date appear here.']],
 ])('%s has an empty state', async (widgetName, expectedTexts) => {
   const { light } = await runWidgetTask(await createTestContext(), widgetName);

@@ -17,7 +17,7 @@ export default function PrivacyModeCard({ mode, content, isSelected, onPress }) 
       onPress={onPress}
       className={`gap-2.5 rounded-sheet border bg-surface p-2 pt-3 active:opacity-70 ${isSelected ? 'border-primary' : 'border-border'}`}
     >
-      <View className="flex-row items-center gap-3 px-3">
+      <View className="flex-row items-center gap-3 px-4">
         <View className="flex-1">
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="caption" color="foreground-muted">
