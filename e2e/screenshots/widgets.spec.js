@@ -7,6 +7,11 @@ async function openWidgetPrivacy(page, scenario) {
   await page.getByRole('radio', { name: /^Counts only/ }).waitFor();
 }
 
+async function selectFullMode(page) {
+  await pressControl(page, /^Everything/, 'radio');
+  await page.getByRole('radio', { name: /^Everything/, checked: true }).waitFor();
+}
+
 async function openLink(page, url) {
   await pressControl(page, 'Open dev panel');
   await fillField(page, 'Link', url);
@@ -16,7 +21,7 @@ async function openLink(page, url) {
 test('widget privacy', async ({ page }) => {
   await openWidgetPrivacy(page, 'sample');
   await captureScreen(page, 'widget-privacy');
-  await pressControl(page, /^Everything/, 'radio');
+  await selectFullMode(page);
   await page.getByText(/^Touch and hold/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'widget-privacy-end');
 });
@@ -30,7 +35,7 @@ test('widget privacy on a small phone', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.small);
   await openWidgetPrivacy(page, 'extremes');
   await captureScreen(page, 'widget-privacy-small');
-  await pressControl(page, /^Everything/, 'radio');
+  await selectFullMode(page);
   await captureScreen(page, 'widget-privacy-small-full');
 });
 

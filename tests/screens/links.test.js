@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { createTestContext, createTestEntry } from '../support/testContext';
 
+beforeEach(() => Linking.addEventListener.mockClear());
+
 async function renderLedger() {
   const appContext = await createTestContext();
   const entry = await createTestEntry(appContext, { personName: 'Sam Berg' });
@@ -11,8 +13,8 @@ async function renderLedger() {
 }
 
 function emitUrlEvent(url) {
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  return runAndSettle(() => listener({ url }));
+  const subscriptions = [...Linking.addEventListener.mock.calls];
+  return runAndSettle(() => subscriptions.forEach(([, listener]) => listener({ url })));
 }
 
 async function countChangedRows({ database }) {
@@ -54,6 +56,7 @@ test('a Quick Add link opens the form and writes nothing', async () => {
 test('the overdue link returns to Home from another screen', async () => {
   const { entry } = await renderLedger();
   await emitUrlEvent(`lendkeep://entry?id=${entry.id}`);
+  expect(screen.queryByLabelText('Owed to me 50.00 EUR')).not.toBeOnTheScreen();
 
   await emitUrlEvent('lendkeep://overdue');
 
@@ -84,6 +87,16 @@ test('a balance link offers to create an unknown person', async () => {
   await pressControl('Add person');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zoë');
+});
+
+test('a link to Home asks before it closes a form with input', async () => {
+  await renderLedger();
+  await emitUrlEvent('lendkeep://add?amount=20');
+  await emitUrlEvent('lendkeep://home');
+
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20.00');
 });
 
 test('a malformed link names its cause', async () => {
