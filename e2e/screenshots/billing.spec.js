@@ -53,6 +53,15 @@ test('every state of Upgrade', async ({ page }) => {
   await captureScreen(page, 'plan-nothing-to-restore');
 });
 
+test('the people limit', async ({ page }) => {
+  await openApp(page, { scenario: 'freeTierLimits' });
+  await pressControl(page, 'People', 'tab');
+  await pressControl(page, 'Add person');
+  await fillField(page, 'Name', 'Mei');
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'upgrade-people-limit');
+});
+
 for (const [size, viewport] of Object.entries(VIEWPORTS)) {
   test(`the plan and Upgrade on a ${size} screen`, async ({ page }) => {
     await page.setViewportSize(viewport);

@@ -4,7 +4,7 @@ import { completeEntry } from '../../src/services/entries';
 import { getUsage } from '../../src/services/freeTier';
 import { createOpenEntries } from '../support/freeTier';
 import { emitAppState, pressControl, renderApp, runAndSettle } from '../support/renderApp';
-import { createTestContext } from '../support/testContext';
+import { createTestContext, createTestEntry } from '../support/testContext';
 import { renderAppAtLimits } from '../support/upgradeSteps';
 
 const BUY_LABEL = 'Buy for €7.99';
@@ -81,16 +81,55 @@ describe('Upgrade', () => {
     expect(screen.getByText('Future Pro features')).toBeOnTheScreen();
     expect(screen.queryByText('Share with family')).toBeNull();
   });
+});
 
-  test('finishes an interrupted Duplicate when closed with the close button after a purchase', async () => {
+describe('an action that a limit interrupted', () => {
+  async function buyAndClose() {
+    await pressControl(BUY_LABEL);
+    await pressControl('Close');
+  }
+
+  test('finishes after a purchase: Duplicate', async () => {
     const appContext = await renderAppAtLimits();
     await pressControl(/Loan 10/);
     await pressControl('Duplicate');
 
-    await pressControl(BUY_LABEL);
-    await pressControl('Close');
+    await buyAndClose();
 
     expect(await getUsage(appContext)).toMatchObject({ openEntries: 11 });
+  });
+
+  test('finishes after a purchase: Undo of Mark settled', async () => {
+    const appContext = await renderAppAtLimits();
+    await pressControl(/Loan 10/);
+    await pressControl('Mark settled');
+    await runAndSettle(() => createTestEntry(appContext));
+    await pressControl('Undo');
+
+    await buyAndClose();
+
+    expect(await getUsage(appContext)).toMatchObject({ openEntries: 11 });
+  });
+
+  test('finishes after a purchase: a shortcut with a new person', async () => {
+    const appContext = await renderAppAtLimits();
+    await runAndSettle(() => appContext.shortcuts.sendLink('lendkeep://add?person=Priya&amount=20'));
+    await pressControl('Save');
+
+    await buyAndClose();
+
+    expect(await getUsage(appContext)).toEqual({ people: 4, openEntries: 11 });
+  });
+
+  test('finishes after a purchase: the Entry Editor', async () => {
+    const appContext = await renderAppAtLimits();
+    await runAndSettle(() => appContext.shortcuts.sendLink('lendkeep://add?person=Sam&amount=20'));
+    await pressControl('More');
+    await pressControl('Save');
+
+    await buyAndClose();
+
+    expect(await getUsage(appContext)).toEqual({ people: 3, openEntries: 11 });
   });
 });
 

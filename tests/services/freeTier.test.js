@@ -1,5 +1,6 @@
 import { buyPro, refreshEntitlement } from '../../src/services/billing';
 import { pickPersonFromContacts } from '../../src/services/contacts';
+import { shareCsv } from '../../src/services/documents/csvExport';
 import { completeEntry, deleteEntry, duplicateEntry, reopenEntry, updateEntry } from '../../src/services/entries';
 import { getEntryDetail } from '../../src/services/entryQueries';
 import { getUsage } from '../../src/services/freeTier';
@@ -136,6 +137,14 @@ describe('after a refund', () => {
     const { appContext, entry } = await createRefundedLedger();
 
     await expect(updatePerson(appContext, entry.personId, { name: 'Sami' })).resolves.toMatchObject({ name: 'Sami' });
+  });
+
+  test('allows the CSV export', async () => {
+    const { appContext } = await createRefundedLedger();
+
+    await shareCsv(appContext, 'entries');
+
+    expect(appContext.sharing.sharedFiles).toHaveLength(1);
   });
 
   test('allows a repayment', async () => {
