@@ -44,7 +44,7 @@ describe('notifications', () => {
 
     await runAndSettle(() => appContext.notifications.respond(notification, 'snooze'));
 
-    expect(getButton('Next reminder, Snoozed, Mon 18 Jan, 09:00')).toBeOnTheScreen();
+    expect(getButton('Snoozed until, Mon 18 Jan, 09:00')).toBeOnTheScreen();
   });
 });
 
@@ -76,6 +76,30 @@ describe('Entry Detail', () => {
     await pressControl('Turn on notifications');
 
     expect(getButton('Next reminder, Sun 17 Jan, 09:00')).toBeOnTheScreen();
+  });
+});
+
+describe('Entry Editor', () => {
+  test('says when the chosen plan will remind', async () => {
+    await openEntry();
+
+    await pressControl('Edit');
+    await pressControl('Reminder, On the day');
+    await pressControl(/^Weekly follow-ups/, 'radio');
+
+    expect(screen.getByText('You’ll be reminded on Sun 17 Jan, then weekly until Sun 14 Mar.')).toBeOnTheScreen();
+  });
+
+  test('saves the chosen time', async () => {
+    await openEntry();
+
+    await pressControl('Edit');
+    await pressControl('Time, 09:00');
+    await fillField('Time (HH:mm)', '18:30');
+    await pressControl('Done');
+    await pressControl(/^Save/);
+
+    expect(appContext.notifications.getScheduled()).toMatchObject([{ fireAt: Date.parse('2027-01-17T17:30:00Z') }]);
   });
 });
 

@@ -54,7 +54,6 @@ function DatedReminderRow({ entry }) {
 
   function formatNextReminder() {
     if (!nextReminder) return t(hasPlan ? 'reminders.next.elapsed' : 'reminders.next.off');
-    if (isBlocked) return t('reminders.permission.off');
     const date = nextReminder.date === today ? t('common.today') : formatDate(nextReminder.date, 'weekday');
     return t('reminders.next.dateAndTime', { date, time: formatTime(nextReminder.time) });
   }
@@ -62,9 +61,9 @@ function DatedReminderRow({ entry }) {
   return (
     <ListRow
       icon={nextReminder && !isBlocked ? 'alarm-outline' : 'notifications-off-outline'}
-      title={t('reminders.next.title')}
-      subtitle={nextReminder?.isSnooze ? t('reminders.next.snoozed') : null}
-      value={formatNextReminder()}
+      title={t(nextReminder?.isSnooze && !isBlocked ? 'reminders.next.snoozed' : 'reminders.next.title')}
+      subtitle={isBlocked ? t('reminders.permission.off') : null}
+      value={isBlocked ? null : formatNextReminder()}
       onPress={showMenu}
     />
   );

@@ -7,7 +7,7 @@ import { i18n } from '../../locales/i18n';
 
 function formatSubject({ kind, title, quantity, remainingMinor, currency }, locale) {
   if (kind === 'money') return formatAmount(remainingMinor, currency, locale);
-  return quantity > 1 ? `${quantity} × ${title}` : title;
+  return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
 }
 
 function getTiming({ isSnooze, dayOffset }) {

@@ -54,9 +54,14 @@ test('names the quantity of an item', async () => {
 });
 
 test('does not interpret placeholders in a name or title', async () => {
-  const [request] = await scheduleEntry({ personName: 'Tom & Jerry', kind: 'item', title: '{{date}} $t(x)' });
+  const [request] = await scheduleEntry({
+    personName: 'Tom & Jerry',
+    kind: 'item',
+    title: '{{date}} $t(x)',
+    quantity: 2,
+  });
 
-  expect(request.title).toBe('Tom & Jerry · {{date}} $t(x)');
+  expect(request.title).toBe('Tom & Jerry · 2 × {{date}} $t(x)');
 });
 
 test('updates the amount after a partial repayment', async () => {
