@@ -5,6 +5,10 @@ textarea {
   caret-color: var(--color-primary);
 }
 
+::selection {
+  background: var(--color-primary-border);
+}
+
 /* On a phone, a multiline input grows with its text, and text shrinks below the width of its longest word. */
 textarea {
   field-sizing: content;

@@ -21,8 +21,8 @@ export function createBrowserAdapters() {
     openConnection,
     createId: randomUUID,
     clock,
-    // A browser does not report the currency of its region.
-    getLocale: () => ({ ...getLocale(), currencyCode: 'EUR' }),
+    // A browser reports neither the currency of its region nor the device's clock setting.
+    getLocale: () => ({ ...getLocale(), currencyCode: 'EUR', uses24HourClock: true }),
     DateTimePicker: FakeDateTimePicker,
     files,
     sharing: createBrowserSharing(files),

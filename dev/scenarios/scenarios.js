@@ -9,6 +9,7 @@ import { insertGeneratedLedger } from './generatedLedger';
 import { EXTREME_LEDGER, FREE_TIER_LEDGER, SAMPLE_LEDGER } from './ledgers';
 
 const DAY_MS = 86_400_000;
+const SMALL_LEDGER_SIZE = { entryCount: 10, openCount: 5, personCount: 5 };
 
 /** Returns `appContext` with its clock moved by `dayOffset`, so that a write gets the timestamps of that day. */
 function shiftClock(appContext, dayOffset) {
@@ -34,6 +35,7 @@ async function insertLedger(appContext, { personNotes = {}, entries }) {
 
 export const SCENARIOS = {
   sample: { ownsPro: true, insertData: (appContext) => insertLedger(appContext, SAMPLE_LEDGER) },
+  small: { ownsPro: true, insertData: (appContext) => insertGeneratedLedger(appContext, SMALL_LEDGER_SIZE) },
   large: { ownsPro: true, insertData: (appContext) => insertGeneratedLedger(appContext, { entryCount: 10_000 }) },
   extremes: { ownsPro: true, insertData: (appContext) => insertLedger(appContext, EXTREME_LEDGER) },
   freeTierLimits: { ownsPro: false, insertData: (appContext) => insertLedger(appContext, FREE_TIER_LEDGER) },

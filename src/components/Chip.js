@@ -13,7 +13,7 @@ export default function Chip({ label, icon, trailingIcon, accessibilityLabel = l
       aria-selected={isSelected}
       hitSlop={3}
       onPress={() => onPress()}
-      className={`min-h-[38px] max-w-[240px] flex-row items-center gap-1.5 rounded-full border px-3 py-1 active:opacity-60 ${stateClass}`}
+      className={`min-h-[38px] max-w-[280px] flex-row items-center gap-1.5 rounded-full border px-3 py-1 active:opacity-60 ${stateClass}`}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
       {label && (

@@ -78,7 +78,7 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
                     <IconButton isPlain icon="close" label={t('common.close')} onPress={closeSheet} />
                   </View>
                   {subtitle && (
-                    <AppText variant="caption" color="foreground-muted" numberOfLines={2} className="-mt-1 pb-1 pr-3">
+                    <AppText variant="caption" color="foreground-muted" numberOfLines={3} className="-mt-1 pb-1 pr-3">
                       {subtitle}
                     </AppText>
                   )}

@@ -39,3 +39,16 @@ export function getInitials(name) {
 export function findPersonByName(people, name) {
   return people.find((person) => normalizeSearchText(person.name) === normalizeSearchText(name));
 }
+
+const MAX_INLINE_LENGTH = 28;
+
+/** Shortens a name or title that shares one line of UI text with an amount, so that the amount stays visible. */
+export function truncateInlineText(text) {
+  const codePoints = Array.from(text);
+  return codePoints.length > MAX_INLINE_LENGTH
+    ? `${codePoints
+        .slice(0, MAX_INLINE_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}

@@ -7,8 +7,8 @@ import { useCompactLayout } from '../../components/useCompactLayout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLedgerStore } from '../../store/ledgerStore';
 
-// A no-break space keeps each amount on one line with its currency code.
-const joinWords = (text) => text.replace(/ /g, '\u00a0');
+// From this size, an amount no longer fits half of the card on the narrowest phone.
+const LONG_AMOUNT_MINOR = 100_000_000;
 
 function DirectionTotal({ direction, total, isAmountHidden, className }) {
   const { t } = useTranslation();
@@ -32,11 +32,13 @@ function DirectionTotal({ direction, total, isAmountHidden, className }) {
         {label}
       </AppText>
       <AmountText number={number} unit={mainAmount.currency} size={28} />
-      {details.length > 0 && (
-        <AppText variant="caption" color="foreground-muted">
-          {details.map(joinWords).join(' · ')}
-        </AppText>
-      )}
+      <View className="flex-row flex-wrap gap-x-2.5">
+        {details.map((detail) => (
+          <AppText key={detail} variant="caption" color="foreground-muted" className="max-w-full">
+            {detail}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
@@ -56,11 +58,12 @@ function BalanceBar({ totals }) {
 }
 
 export default function TotalsCard({ totals, isAmountHidden }) {
-  const isCompact = useCompactLayout();
-  const totalProps = { isAmountHidden, className: isCompact ? '' : 'flex-1' };
+  const amounts = [...totals.lent.amounts, ...totals.borrowed.amounts];
+  const isStacked = useCompactLayout() || amounts.some(({ amountMinor }) => amountMinor >= LONG_AMOUNT_MINOR);
+  const totalProps = { isAmountHidden, className: isStacked ? '' : 'flex-1' };
   return (
     <SummaryCard>
-      <View className={`gap-3 ${isCompact ? '' : 'flex-row'}`}>
+      <View className={`gap-3 ${isStacked ? '' : 'flex-row'}`}>
         <DirectionTotal direction="lent" total={totals.lent} {...totalProps} />
         <DirectionTotal direction="borrowed" total={totals.borrowed} {...totalProps} />
       </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmphasizedText from '../../components/EmphasizedText';
+import { truncateInlineText } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Reads the parsed `input` back as one sentence, or says what is still missing. */
@@ -14,8 +15,8 @@ export default function ReadBackSentence({ input, errors }) {
   if (!input.person)
     return <EmphasizedText text={t('quickAdd.personHint', { context: input.direction })} phrases={[]} />;
 
-  const { name } = input.person;
-  const subject = isMoney ? formatAmount(input.amountMinor, input.currency) : formatTitle(input);
+  const name = truncateInlineText(input.person.name);
+  const subject = isMoney ? formatAmount(input.amountMinor, input.currency) : truncateInlineText(formatTitle(input));
   const sentence = t(`quickAdd.sentence.${input.direction}.${input.kind}`, {
     context: input.dueOn ? 'dated' : undefined,
     name,

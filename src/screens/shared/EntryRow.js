@@ -12,6 +12,9 @@ import { useEntryText } from './useEntryText';
 
 const ICONS_BY_KIND = { money: 'cash-outline', item: 'cube-outline' };
 
+// The left part of a line truncates down to its flex basis. Below that, the right part wraps, so an amount is never cut.
+const LINE_CLASS = 'flex-row flex-wrap items-center gap-x-2 gap-y-0.5';
+
 function useRowText(entry, { showsPerson, isAmountHidden }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -46,7 +49,6 @@ export default function EntryRow({ entry, showsPerson = true, isAmountHidden = f
   const isOpen = entry.status === 'open';
   const isMoney = entry.kind === 'money';
   const repaidFraction = isMoney && isOpen ? 1 - entry.remainingMinor / entry.amountMinor : 0;
-  const lineClass = isCompact ? 'gap-0.5' : 'flex-row items-center justify-between gap-2';
 
   return (
     <Pressable
@@ -59,28 +61,30 @@ export default function EntryRow({ entry, showsPerson = true, isAmountHidden = f
       <View className="flex-row items-center gap-3">
         {!isCompact && <IconTile icon={isOpen ? ICONS_BY_KIND[entry.kind] : 'checkmark'} tone={entry.direction} />}
         <View className="flex-1 gap-1">
-          <View className={lineClass}>
-            <AppText variant="rowTitle" numberOfLines={1} className="min-w-[28px] shrink">
+          <View className={LINE_CLASS}>
+            <AppText
+              variant="rowTitle"
+              numberOfLines={1}
+              className={`grow ${isCompact ? 'basis-full' : 'basis-[72px]'}`}
+            >
               {heading}
             </AppText>
             {value && (
-              <AppText
-                variant="rowTitle"
-                numberOfLines={isMoney ? undefined : 1}
-                className={isCompact ? '' : `text-right ${isMoney ? 'max-w-[82%]' : 'max-w-[64%]'} shrink-0`}
-              >
+              <AppText variant="rowTitle" numberOfLines={isMoney ? undefined : 1} className="max-w-full">
                 {value}
               </AppText>
             )}
           </View>
-          <View className={lineClass}>
-            <View className="shrink flex-row items-center gap-1.5">
+          <View className={LINE_CLASS}>
+            <View
+              className={`grow flex-row items-center gap-1.5 overflow-hidden ${isCompact ? 'basis-full' : 'basis-[104px]'}`}
+            >
               <Badge label={t(`entry.direction.${entry.direction}`)} tone={entry.direction} />
-              <AppText variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+              <AppText variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1">
                 {caption}
               </AppText>
             </View>
-            <AppText variant="caption" color={TONES[status.tone].color} className="max-w-full shrink-0">
+            <AppText variant="caption" color={TONES[status.tone].color} className="max-w-full">
               {status.label}
             </AppText>
           </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getWallClock } from '../../domain/calendarDates';
 import { getDueGroup } from '../../domain/dueDates';
 import { hasCustomTitle } from '../../domain/entries';
+import { truncateInlineText } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLedgerStore } from '../../store/ledgerStore';
 
@@ -34,9 +35,9 @@ export function useEntryText() {
 
   /** Returns one line that identifies the entry under a sheet's title. */
   function getSummary(entry) {
-    const title = hasCustomTitle(entry) ? formatTitle(entry) : null;
+    const title = hasCustomTitle(entry) ? truncateInlineText(formatTitle(entry)) : null;
     const remaining = entry.kind === 'money' ? t('entry.remaining', { amount: getSubject(entry) }) : null;
-    return [getPersonName(entry), title, remaining].filter(Boolean).join(' · ');
+    return [truncateInlineText(getPersonName(entry)), title, remaining].filter(Boolean).join(' · ');
   }
 
   return { getPersonName, getTitle, getSubject, getStatus, getSummary };
