@@ -42,6 +42,10 @@ export function createBrowserFiles() {
     objectUrlByPath.delete(path);
   }
 
+  async function copyFile(sourceUri, path) {
+    await writeAt(path, 0, await (await fetch(sourceUri)).blob());
+  }
+
   return {
     async getUri(path) {
       if (!(await exists(path))) return null;
@@ -55,7 +59,8 @@ export function createBrowserFiles() {
     writeBytes: (path, bytes) => writeAt(path, 0, bytes),
     writeText: (path, text) => writeAt(path, 0, text),
     appendBytes: async (path, bytes) => writeAt(path, (await getBlob(path)).size, bytes),
-    importFile: async (sourceUri, path) => writeAt(path, 0, await (await fetch(sourceUri)).blob()),
+    copyFile,
+    importFile: copyFile,
 
     async removeFile(path) {
       if (!(await exists(path))) return;
@@ -72,7 +77,7 @@ export function createBrowserFiles() {
 
     async pickFile() {
       const { canceled, assets } = await getDocumentAsync({ base64: false });
-      return canceled ? null : { name: assets[0].name, sourceUri: assets[0].uri };
+      return canceled ? null : { name: assets[0].name, byteCount: assets[0].size, sourceUri: assets[0].uri };
     },
   };
 }

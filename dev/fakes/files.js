@@ -31,6 +31,11 @@ export function createFakeFiles() {
     return sourceUri;
   }
 
+  async function copyFile(sourceUri, path) {
+    if (!bytesByTemporaryUri.has(sourceUri)) throw new Error(`temporary file ${sourceUri} does not exist`);
+    storeBytes(path, bytesByTemporaryUri.get(sourceUri));
+  }
+
   return {
     getUri: async (path) => (hasFile(path) ? `file:///app/${path}` : null),
     exists: async (path) => hasFile(path),
@@ -48,9 +53,10 @@ export function createFakeFiles() {
       storeBytes(path, combinedBytes);
     },
 
+    copyFile,
+
     async importFile(sourceUri, path) {
-      if (!bytesByTemporaryUri.has(sourceUri)) throw new Error(`temporary file ${sourceUri} does not exist`);
-      storeBytes(path, bytesByTemporaryUri.get(sourceUri));
+      await copyFile(sourceUri, path);
       bytesByTemporaryUri.delete(sourceUri);
     },
 
@@ -63,7 +69,11 @@ export function createFakeFiles() {
       return [...bytesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
     },
 
-    pickFile: async () => pickedFile && { name: pickedFile.name, sourceUri: addTemporaryFile(pickedFile.bytes) },
+    async pickFile() {
+      if (!pickedFile) return null;
+      const { name, bytes } = pickedFile;
+      return { name, byteCount: bytes.length, sourceUri: addTemporaryFile(bytes) };
+    },
 
     /** Decodes the file as UTF-8, keeping a byte order mark. */
     readText: async (path) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(getBytes(path)),

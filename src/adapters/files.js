@@ -86,11 +86,17 @@ export function createFiles() {
       return directory.exists ? directory.list().map(({ name }) => `${directoryName}/${name}`) : [];
     },
 
-    /** Shows the system's file picker. Returns `{ name, sourceUri }` for `importFile`, or null if it is cancelled. */
+    /** Shows the system's file picker. Returns `{ name, byteCount, sourceUri }`, or null if it is cancelled. */
     async pickFile() {
-      // Providers disagree on the MIME type of a zip file, and a filter would grey out valid backups.
-      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-      return canceled ? null : { name: assets[0].name, sourceUri: assets[0].uri };
+      // Providers disagree on the MIME type of a zip file, so a filter would grey out valid backups. The picker's own
+      // copy runs on Android's main thread, where a large file would freeze the app.
+      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+      return canceled ? null : { name: assets[0].name, byteCount: assets[0].size ?? 0, sourceUri: assets[0].uri };
+    },
+
+    /** Copies a picked file to `path`. On Android `sourceUri` is the user's own file, so it must never be moved. */
+    async copyFile(sourceUri, path) {
+      await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
     },
   };
 }

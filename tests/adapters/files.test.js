@@ -63,6 +63,15 @@ describe.each([
     expect(await readAsArray(files, 'photos/a.jpg')).toEqual([7]);
   });
 
+  test('keeps the source of a copy', async () => {
+    const sourceUri = files.addTemporaryFile(Uint8Array.of(7));
+
+    await files.copyFile(sourceUri, 'exports/first.zip');
+    await files.copyFile(sourceUri, 'photos/a.jpg');
+
+    expect(await readAsArray(files, 'photos/a.jpg')).toEqual([7]);
+  });
+
   test('has no URI for a missing file', async () => {
     expect(await files.getUri('photos/b.jpg')).toBeNull();
   });
@@ -132,13 +141,14 @@ test('leaves no partial file when a write fails', async () => {
   expect(new Directory(Paths.cache).list()).toEqual([]);
 });
 
-test('returns the name and URI of a picked file', async () => {
-  const asset = { name: 'backup.zip', uri: 'file:///mock/cache/DocumentPicker/1.zip', size: 3, lastModified: 0 };
+test('returns the name, size and URI of a picked file', async () => {
+  const asset = { name: 'backup.zip', uri: 'content://documents/1', size: 3, lastModified: 0 };
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
 
   expect(await createFiles().pickFile()).toEqual({
     name: 'backup.zip',
-    sourceUri: 'file:///mock/cache/DocumentPicker/1.zip',
+    byteCount: 3,
+    sourceUri: 'content://documents/1',
   });
 });
 

@@ -3,39 +3,26 @@ import { selectBackupPage } from '../../src/db/backup';
 import { getPhotoPath, RECORD_TYPES } from '../../src/domain/sync/records';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { pickBackupFile, previewRestore, restoreBackup } from '../../src/services/backup/restoreBackup';
-import { updateEntry } from '../../src/services/entries';
+import { addTestPhoto } from './syncDevices';
 import { createTestContext, createTestEntry, createTestRepayment } from './testContext';
-
-/** Attaches one photo for each array in `photoBytes`, in one save, and returns the attachments. */
-export async function addTestPhotos(appContext, entry, ...photoBytes) {
-  const addedAttachments = [];
-  for (const bytes of photoBytes) {
-    const id = appContext.createId();
-    await appContext.files.writeBytes(getPhotoPath(id), new Uint8Array(bytes));
-    addedAttachments.push({ id, entryId: entry.id, kind: 'photo', localPath: getPhotoPath(id), width: 4, height: 3 });
-  }
-  await updateEntry(appContext, entry.id, { addedAttachments });
-  return addedAttachments;
-}
 
 export async function createBackupBytes(appContext) {
   return appContext.files.readBytes((await createBackup(appContext)).path);
 }
 
 /** Returns a ledger with 50.00 EUR lent to Sam, a 20.00 EUR repayment and a photo of bytes 1, 2, 3, and its backup. */
-export async function createBackedUpLedger(overrides) {
-  const appContext = await createTestContext(overrides);
+export async function createBackedUpLedger() {
+  const appContext = await createTestContext();
   const entry = await createTestEntry(appContext);
   const repaymentId = await createTestRepayment(appContext, entry, 2000);
-  const [attachment] = await addTestPhotos(appContext, entry, [1, 2, 3]);
+  const attachment = { ...(await addTestPhoto(appContext, entry, Uint8Array.of(1, 2, 3))), entryId: entry.id };
   return { appContext, entry, repaymentId, attachment, backupBytes: await createBackupBytes(appContext) };
 }
 
 /** Picks a file with `bytes` and returns its preview. */
 export async function previewBytes(appContext, bytes) {
   appContext.files.setPickedFile({ name: 'backup.zip', bytes });
-  await pickBackupFile(appContext);
-  return previewRestore(appContext);
+  return previewRestore(appContext, await pickBackupFile(appContext));
 }
 
 /** Previews and restores `bytes`. With `bringsBackDeleted`, every deleted record of the preview is chosen. */
@@ -58,7 +45,7 @@ export function replaceBackupText(bytes, name, searchText, replacement) {
   });
 }
 
-/** Returns the live records by type, with `photoBytes`: an array for each attachment, or null if its file is missing. */
+/** Returns the live records by type, and `photoBytes`: an array for each attachment, or null without a file. */
 export async function readLedger({ database, files }) {
   const ledger = { photoBytes: [] };
   for (const type of RECORD_TYPES) {

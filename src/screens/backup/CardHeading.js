@@ -7,7 +7,7 @@ export default function CardHeading({ icon, title, caption }) {
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="rowTitle" numberOfLines={3}>
+        <AppText variant="rowTitle" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="caption" color="foreground-muted">

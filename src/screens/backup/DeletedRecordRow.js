@@ -9,7 +9,7 @@ import { useEntryText } from '../shared/useEntryText';
 
 const ICONS_BY_ENTRY_KIND = { money: 'cash-outline', item: 'cube-outline' };
 
-/** Returns the `icon`, `tone`, `title`, `amount` and `details` of an item of a preview's `deletedRecords`. */
+/** Returns the `icon`, `tone`, `title`, `amount`, `details` and `childDetails` of a preview's deleted record. */
 function useItemDescription(item, isRequired) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
@@ -32,22 +32,25 @@ function useItemDescription(item, isRequired) {
   const details = [
     t('backup.deleted.entry', { context: record.direction, name: getPersonName(item) }),
     formatDate(record.lentOn),
+  ];
+  const childDetails = [
     childCounts.repayment > 0 && t('backup.deleted.repayments', { count: childCounts.repayment }),
     childCounts.attachment > 0 && t('backup.deleted.photos', { count: childCounts.attachment }),
   ].filter(Boolean);
-  return { icon: ICONS_BY_ENTRY_KIND[record.kind], tone: record.direction, title: getTitle(record), amount, details };
+  const icon = ICONS_BY_ENTRY_KIND[record.kind];
+  return { icon, tone: record.direction, title: getTitle(record), amount, details, childDetails };
 }
 
 /** A checkbox for one deleted record. `isRequired` ticks and locks it. */
 export default function DeletedRecordRow({ item, isSelected, isRequired, onToggle }) {
   const isCompact = useCompactLayout();
-  const { icon, tone, title, amount, details } = useItemDescription(item, isRequired);
+  const { icon, tone, title, amount, details, childDetails = [] } = useItemDescription(item, isRequired);
   const isChecked = isSelected || isRequired;
   return (
     <Pressable
       role="checkbox"
       aria-checked={isChecked}
-      aria-label={[title, amount, ...details].filter(Boolean).join(', ')}
+      aria-label={[title, amount, ...details, ...childDetails].filter(Boolean).join(', ')}
       disabled={isRequired}
       onPress={() => onToggle(item.key)}
       className={`mb-2 flex-row items-center gap-3 rounded-row border bg-surface p-3 active:bg-surface-raised ${isChecked ? 'border-primary' : 'border-border'}`}
@@ -60,9 +63,14 @@ export default function DeletedRecordRow({ item, isSelected, isRequired, onToggl
           </AppText>
           {amount && <AppText variant="rowTitle">{amount}</AppText>}
         </View>
-        <AppText variant="caption" color="foreground-muted" numberOfLines={3}>
+        <AppText variant="caption" color="foreground-muted" numberOfLines={2}>
           {details.join(' · ')}
         </AppText>
+        {childDetails.length > 0 && (
+          <AppText variant="caption" color="foreground-muted">
+            {childDetails.join(' · ')}
+          </AppText>
+        )}
       </View>
       <Icon
         name={isChecked ? 'checkbox' : 'square-outline'}

@@ -49,23 +49,22 @@ function NothingToRestore({ flow }) {
   );
 }
 
+/** When the backup adds nothing by itself, the counts are left out so that the deleted records lead. */
 function PreviewSummary({ fileName, preview, addedCounts }) {
   const { t } = useTranslation();
   const createdAtText = useCreatedAtText(preview.createdAt);
+  if (!hasChanges(preview)) return <FileCard fileName={fileName} caption={createdAtText} />;
   return (
-    <View className="gap-3">
-      <SummaryCard>
-        <CardHeading icon="document-outline" title={fileName} caption={createdAtText} />
-        <AppText variant="section" color="primary-text" className="mt-2">
-          {t('backup.preview.willAdd')}
-        </AppText>
-        <RecordCounts counts={addedCounts} />
-        {preview.updatedCount > 0 && (
-          <AppText color="foreground-muted">{t('backup.preview.updated', { count: preview.updatedCount })}</AppText>
-        )}
-      </SummaryCard>
-      <RestoreProblems summary={preview} />
-    </View>
+    <SummaryCard>
+      <CardHeading icon="document-outline" title={fileName} caption={createdAtText} />
+      <AppText variant="section" color="primary-text" className="mt-2">
+        {t('backup.preview.willAdd')}
+      </AppText>
+      <RecordCounts counts={addedCounts} />
+      {preview.updatedCount > 0 && (
+        <AppText color="foreground-muted">{t('backup.preview.updated', { count: preview.updatedCount })}</AppText>
+      )}
+    </SummaryCard>
   );
 }
 
@@ -117,7 +116,10 @@ export default function RestorePreview({ flow }) {
   );
   const header = (
     <>
-      <PreviewSummary fileName={fileName} preview={preview} addedCounts={addedCounts} />
+      <View className="gap-3">
+        <PreviewSummary fileName={fileName} preview={preview} addedCounts={addedCounts} />
+        <RestoreProblems summary={preview} />
+      </View>
       {deletedRecords.length > 0 && (
         <DeletedRecordsHeading
           deletedRecords={deletedRecords}

@@ -38,10 +38,11 @@ export function useBackupFlow() {
   }
 
   async function pickAndPreviewFile() {
-    const fileName = await pickBackupFile(appContext);
-    if (fileName === null) return;
+    const pickedFile = await pickBackupFile(appContext);
+    if (!pickedFile) return;
+    const fileName = pickedFile.name;
     try {
-      const preview = await runWithProgress('preview', (options) => previewRestore(appContext, options));
+      const preview = await runWithProgress('preview', (options) => previewRestore(appContext, pickedFile, options));
       setStage({ name: 'preview', fileName, preview, selectedKeys: new Set() });
     } catch (previewError) {
       setStage(isCancellation(previewError) ? OVERVIEW_STAGE : { name: 'rejected', fileName, error: previewError });

@@ -1,5 +1,5 @@
 import { mergeRecords } from '../../db/recordMerge';
-import { toBackupError } from '../../domain/backup/format';
+import { assertWithinBackupLimits, toBackupError } from '../../domain/backup/format';
 import { EXPORTS_DIRECTORY } from '../../domain/filePaths';
 import { getPhotoPath } from '../../domain/sync/records';
 import { runWriteTransaction } from '../writeTransaction';
@@ -11,6 +11,7 @@ import { createRestorePlanner } from './restorePlanner';
 const PICKED_FILE_PATH = `${EXPORTS_DIRECTORY}/restore.zip`;
 const INSERTING_OUTCOMES = ['added', 'broughtBack'];
 const WRITING_OUTCOMES = [...INSERTING_OUTCOMES, 'updated'];
+const LIVE_OUTCOMES = [...WRITING_OUTCOMES, 'unchanged'];
 
 /**
  * Plans the restore of `archive` page by page, and awaits `handlePage(steps, photoSteps)` for each. `photoSteps` are
@@ -28,30 +29,29 @@ async function planRestore(executor, { files, archive, selectedKeys }, handlePag
     const photoSteps = [];
     summary.invalidRecordCount += invalidRecordCount;
 
-    for (const step of steps.filter(({ outcome }) => outcome === 'unchanged' || WRITING_OUTCOMES.includes(outcome))) {
+    for (const step of steps) {
       const { outcome, record, sourceId } = step;
       const isInserted = INSERTING_OUTCOMES.includes(outcome);
-      const needsFile = record.type === 'attachment' && !(await files.exists(getPhotoPath(record.id)));
-      const hasFile = needsFile && archive.hasPhoto(sourceId);
-      if (hasFile) photoSteps.push(step);
-      if (needsFile && !hasFile && isInserted) summary.missingPhotoCount += 1;
-      if (isInserted || hasFile) addedCounts[record.type] += 1;
+      const needsFile =
+        record.type === 'attachment' &&
+        LIVE_OUTCOMES.includes(outcome) &&
+        !(await files.exists(getPhotoPath(record.id)));
       if (outcome === 'updated') summary.updatedCount += 1;
+      if (needsFile && archive.hasPhoto(sourceId)) photoSteps.push(step);
+      else if (needsFile && isInserted) summary.missingPhotoCount += 1;
+      else if (isInserted) addedCounts[record.type] += 1;
     }
+    addedCounts.attachment += photoSteps.length;
     await handlePage(steps, photoSteps);
   }
   return summary;
 }
 
-/** Shows the file picker and keeps the chosen file for `previewRestore`. Returns its name, or null if cancelled. */
-export async function pickBackupFile({ files }) {
-  try {
-    const pickedFile = await files.pickFile();
-    if (pickedFile) await files.importFile(pickedFile.sourceUri, PICKED_FILE_PATH);
-    return pickedFile?.name ?? null;
-  } catch (error) {
+/** Shows the file picker. Returns the `{ name, byteCount, sourceUri }` for `previewRestore`, or null if cancelled. */
+export function pickBackupFile({ files }) {
+  return files.pickFile().catch((error) => {
     throw toBackupError('backupUnreadable', error);
-  }
+  });
 }
 
 /** Never rejects: a file that remains is removed at the next launch. */
@@ -62,12 +62,14 @@ export function discardPickedFile({ files }) {
 }
 
 /**
- * Validates the picked file and describes what restoring it would do, without writing. Returns the summary of
- * `planRestore` with the backup's `createdAt` and the `deletedRecords` that can be brought back.
+ * Copies `pickedFile` for `restoreBackup`, validates it and describes what restoring it would do. Returns the summary
+ * of `planRestore` with the backup's `createdAt` and the `deletedRecords` that can be brought back.
  */
-export async function previewRestore(appContext, progressOptions = {}) {
+export async function previewRestore(appContext, pickedFile, progressOptions = {}) {
   const { files, database } = appContext;
   try {
+    assertWithinBackupLimits({ byteCount: pickedFile.byteCount });
+    await files.copyFile(pickedFile.sourceUri, PICKED_FILE_PATH);
     const archive = await openBackupArchive(files, PICKED_FILE_PATH);
     const reportStep = createStepReporter(archive.pages.length, progressOptions);
     return await database.read(async (executor) => {
@@ -85,7 +87,7 @@ export async function previewRestore(appContext, progressOptions = {}) {
 }
 
 /**
- * Merges the picked file in one transaction and returns the summary of `planRestore`. `selectedKeys` holds the `key`
+ * Merges the previewed file in one transaction and returns the summary of `planRestore`. `selectedKeys` holds the `key`
  * of each deleted record to bring back. After a failure or cancellation, no record or photo has changed.
  */
 export async function restoreBackup(appContext, { selectedKeys = [], ...progressOptions } = {}) {
@@ -116,7 +118,9 @@ export async function restoreBackup(appContext, { selectedKeys = [], ...progress
         await reportStep();
       }
     });
-    return { ...summary, missingPhotoCount: summary.missingPhotoCount + damagedPhotoCount };
+    summary.addedCounts.attachment -= damagedPhotoCount;
+    summary.missingPhotoCount += damagedPhotoCount;
+    return summary;
   }
 
   try {

@@ -1,7 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { createBackup, getBackupContents, shareBackup } from '../../../src/services/backup/createBackup';
 import { deleteEntry } from '../../../src/services/entries';
-import { addTestPhotos, createBackedUpLedger, createBackupBytes } from '../../support/testBackups';
+import { addTestPhoto } from '../../support/syncDevices';
+import { createBackedUpLedger, createBackupBytes } from '../../support/testBackups';
 
 test('writes a manifest, the record pages and the photos', async () => {
   const { attachment, backupBytes } = await createBackedUpLedger();
@@ -38,7 +39,7 @@ test('records the format, the time and the page counts in the manifest', async (
 
 test('counts what a backup would hold', async () => {
   const { appContext, entry } = await createBackedUpLedger();
-  await addTestPhotos(appContext, entry, [4]);
+  await addTestPhoto(appContext, entry);
 
   expect(await getBackupContents(appContext)).toEqual({ person: 1, entry: 1, repayment: 1, attachment: 2 });
 });

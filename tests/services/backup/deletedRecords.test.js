@@ -5,7 +5,9 @@ import { deleteEntry, updateEntry } from '../../../src/services/entries';
 import { getHomeData } from '../../../src/services/entryQueries';
 import { deletePerson } from '../../../src/services/people';
 import { deleteRepayments } from '../../../src/services/repayments';
+import { purgeDeletedRecords } from '../../../src/services/sync/purge';
 import { subscribeToCommits } from '../../../src/services/writeTransaction';
+import { createSyncedDevice, syncDevices } from '../../support/syncDevices';
 import {
   createBackedUpLedger,
   createBackupBytes,
@@ -132,11 +134,8 @@ describe('after an entry and its person were brought back', () => {
   });
 
   test('a restore adds no duplicate once the tombstones are purged', async () => {
-    await appContext.database.write(async ({ run }) => {
-      for (const table of ['people', 'entries', 'repayments', 'attachments']) {
-        await run(`DELETE FROM ${table} WHERE deleted_at IS NOT NULL`);
-      }
-    });
+    appContext.clock.setNow('2027-02-10T12:00:00Z');
+    await purgeDeletedRecords(appContext);
 
     await restoreBytes(appContext, backupBytes, BRING_BACK);
 
@@ -185,4 +184,34 @@ test('a deleted person whom a new entry of the backup needs is added, not offere
   const preview = await previewBytes(appContext, await createBackupBytes(otherContext));
 
   expect(preview).toMatchObject({ addedCounts: { person: 1, entry: 1 }, deletedRecords: [] });
+});
+
+describe('with sync on', () => {
+  let phone, tablet;
+
+  beforeEach(async () => {
+    phone = await createSyncedDevice();
+    tablet = await createSyncedDevice(phone);
+    await restoreBytes(phone, backupBytes);
+    await syncDevices(phone, tablet);
+    await deleteEntry(tablet, entry.id);
+    await syncDevices(tablet, phone);
+  });
+
+  test('an entry brought back on one device reaches the other', async () => {
+    await restoreBytes(phone, backupBytes, BRING_BACK);
+
+    await syncDevices(phone, tablet, phone);
+
+    await expectLedgerOnce(tablet);
+  });
+
+  test('an entry brought back on both devices exists once', async () => {
+    await restoreBytes(phone, backupBytes, BRING_BACK);
+    await restoreBytes(tablet, backupBytes, BRING_BACK);
+
+    await syncDevices(phone, tablet, phone);
+
+    await expectLedgerOnce(phone);
+  });
 });

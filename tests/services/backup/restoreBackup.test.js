@@ -4,8 +4,8 @@ import { restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { updateEntry } from '../../../src/services/entries';
 import { getEntryDetail, getHomeData } from '../../../src/services/entryQueries';
 import { runWriteTransaction, subscribeToCommits } from '../../../src/services/writeTransaction';
+import { addTestPhoto } from '../../support/syncDevices';
 import {
-  addTestPhotos,
   createBackedUpLedger,
   createBackupBytes,
   previewBytes,
@@ -26,7 +26,8 @@ describe('on an empty device', () => {
     const { appContext, entry } = await createBackedUpLedger();
     await createTestEntry(appContext, { personName: 'Νίκος 🎸', kind: 'item', note: '"a",\nb\u2028c' });
     const largePhoto = Array.from({ length: 150_000 }, (_, index) => index % 251);
-    await addTestPhotos(appContext, entry, ZIP_SIGNATURES, largePhoto, [], [7], [8]);
+    for (const bytes of [ZIP_SIGNATURES, largePhoto, [], [7], [8]])
+      await addTestPhoto(appContext, entry, Uint8Array.from(bytes));
     const emptyContext = await createTestContext();
 
     await restoreBytes(emptyContext, await createBackupBytes(appContext));
@@ -136,7 +137,7 @@ describe('an interrupted restore leaves no record or photo', () => {
 
   beforeEach(async () => {
     const { appContext: sourceContext, entry } = await createBackedUpLedger();
-    await addTestPhotos(sourceContext, entry, [4], [5], [6]);
+    for (const byte of [4, 5, 6]) await addTestPhoto(sourceContext, entry, Uint8Array.of(byte));
     appContext = await createTestContext();
     await previewBytes(appContext, await createBackupBytes(sourceContext));
   });
