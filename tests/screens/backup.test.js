@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { deleteAttachment } from '../../src/services/attachments';
 import { deleteEntry } from '../../src/services/entries';
 import { deletePerson } from '../../src/services/people';
+import { deleteRepayments } from '../../src/services/repayments';
 import { pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { createBackedUpLedger, readLedger } from '../support/testBackups';
 import { createTestContext } from '../support/testContext';
@@ -92,6 +94,19 @@ test('brings back a ticked entry with its person', async () => {
   await pressControl('Restore');
 
   expect(await readLedger(appContext)).toMatchObject({ person: [{ name: 'Sam' }], photoBytes: [[1, 2, 3]] });
+});
+
+test('ticks a deleted repayment and photo with Select all', async () => {
+  const { appContext, repaymentId, attachment, backupBytes } = await createBackedUpLedger();
+  await deleteRepayments(appContext, [repaymentId]);
+  await deleteAttachment(appContext, attachment);
+  await openFromSettings(appContext);
+  await chooseFile(appContext, backupBytes);
+
+  await pressControl('Select all');
+
+  expect(screen.getByRole('checkbox', { name: 'Repayment, 20.00 EUR, Sam, Concert tickets, 10 Jan' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Photo, Sam, Concert tickets' })).toBeChecked();
 });
 
 test('names the cause when a file is refused', async () => {

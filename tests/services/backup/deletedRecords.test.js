@@ -15,7 +15,7 @@ import {
   readLedger,
   restoreBytes,
 } from '../../support/testBackups';
-import { createTestContext, createTestEntry } from '../../support/testContext';
+import { createTestContext, createTestEntry, createTestRepayment } from '../../support/testContext';
 
 const BRING_BACK = { bringsBackDeleted: true };
 
@@ -131,6 +131,16 @@ describe('after an entry and its person were brought back', () => {
     await restoreBytes(appContext, backupBytes);
 
     expect((await readLedger(appContext)).repayment).toEqual([]);
+  });
+
+  test('a repayment that only another backup has joins the copy', async () => {
+    const otherContext = await createTestContext();
+    await restoreBytes(otherContext, backupBytes);
+    await createTestRepayment(otherContext, entry, 500);
+
+    await restoreBytes(appContext, await createBackupBytes(otherContext));
+
+    expect((await getHomeData(appContext)).entries).toMatchObject([{ remainingMinor: 2500 }]);
   });
 
   test('a restore adds no duplicate once the tombstones are purged', async () => {
