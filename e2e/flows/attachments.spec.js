@@ -50,6 +50,17 @@ test('recovers an unsaved entry and its photo after a reload', async ({ page }) 
   await expect(page.getByRole('button', { name: 'Photo 1 of 1', exact: true }).locator('img')).toBeVisible();
 });
 
+test('zooms the viewer on a double tap', async ({ page }) => {
+  await startEntryWithPhoto(page);
+  await pressControl(page, 'Photo 1 of 1');
+  const image = page.getByRole('img', { name: 'Photo 1 of 1' });
+
+  await image.dblclick({ delay: 40 });
+
+  await expect.poll(async () => (await image.boundingBox()).width).toBe(975);
+  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+});
+
 test('leaves no file after a discarded entry', async ({ page }) => {
   await startEntryWithPhoto(page);
 

@@ -7,6 +7,11 @@ function scrollToControl(page, name) {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
+async function openViewer(page, name) {
+  await pressControl(page, name);
+  await page.getByRole('img', { name }).locator('img').waitFor();
+}
+
 async function attachSamples(page) {
   await attachPictures(page, 'Add photo', [await renderPicture(page, 'concert')]);
   await attachPictures(page, 'Add receipt', [await renderPicture(page, 'receipt')]);
@@ -57,7 +62,7 @@ test('gallery and viewer', async ({ page }) => {
   await attachSamples(page);
   await captureScreen(page, 'attachments');
 
-  await pressControl(page, 'Photo 1 of 2');
+  await openViewer(page, 'Photo 1 of 2');
   await captureScreen(page, 'viewer');
   await pressControl(page, 'Next');
   await pressControl(page, 'Zoom in');
@@ -89,6 +94,7 @@ test('gallery and viewer', async ({ page }) => {
   await scrollToControl(page, 'Add photo');
   await captureScreen(page, 'attachments-missing');
   await pressControl(page, /^Receipt 2 of 2/);
+  await page.getByRole('heading', { name: 'Not on this device' }).waitFor();
   await captureScreen(page, 'viewer-missing');
 });
 
@@ -104,7 +110,7 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     await attachPictures(page, 'Add receipt', Array(10).fill(await renderPicture(page, 'receipt')));
     await scrollToControl(page, 'Receipt 10 of 10');
     await captureScreen(page, `attachments-full-${size}`);
-    await pressControl(page, 'Receipt 10 of 10');
+    await openViewer(page, 'Receipt 10 of 10');
     await captureScreen(page, `viewer-${size}`);
   });
 }

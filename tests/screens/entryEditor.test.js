@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { deleteEntry, updateEntry } from '../../src/services/entries';
+import { completeEntry, deleteEntry, updateEntry } from '../../src/services/entries';
 import { getEntryDetail, getHomeData } from '../../src/services/entryQueries';
 import { fillField, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { createTestAttachment } from '../support/testAttachments';
@@ -59,6 +59,21 @@ describe('a new entry', () => {
     });
 
     expect(await getOpenEntries()).toHaveLength(1);
+  });
+
+  test('is saved with its photo after a purchase at the open-entry limit', async () => {
+    await addPhoto();
+    await runAndSettle(async () => {
+      for (let index = 0; index < 10; index += 1) await createTestEntry(appContext);
+    });
+
+    await pressControl('Save');
+    await pressControl(/^Buy for/);
+    await pressControl('Continue');
+
+    const { id } = (await getOpenEntries()).find(({ amountMinor }) => amountMinor === 2000);
+    const [attachment] = (await getEntryDetail(appContext, id)).attachments;
+    expect(await listPhotoFiles()).toEqual([attachment.localPath]);
   });
 
   test('is deleted by Undo', async () => {
@@ -194,6 +209,15 @@ describe('a stored entry of 50.00 with 20.00 repaid', () => {
     await restartApp();
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Opera');
+  });
+
+  test('offers no reminder once the entry is completed', async () => {
+    await pressControl('1 week');
+    expect(screen.getByRole('button', { name: /^Reminder,/ })).toBeOnTheScreen();
+
+    await runAndSettle(() => completeEntry(appContext, entry.id));
+
+    expect(screen.queryByRole('button', { name: /^Reminder,/ })).not.toBeOnTheScreen();
   });
 
   test('says so when the entry is deleted while editing', async () => {

@@ -14,9 +14,11 @@ export default function DateFields({ draft, storedEntry, getErrorMessage, onChan
   const { today, formatDate, formatPastDate } = useFormatters();
   const { pickDate } = useModals();
   const lentOnLabel = t('entryEditor.lentOn', { context: draft.direction });
-  const dueLabel = draft.dueOn
+  const isPresetSelected = draft.dueOn !== null && draft.duePreset !== 'custom';
+  const dueLabel = isPresetSelected
     ? t('entryEditor.dueOn', { date: formatDate(draft.dueOn, 'weekday') })
     : t('due.pickerTitle');
+  const canRemind = storedEntry?.status !== 'completed';
 
   async function changeLentOn() {
     const lentOn = await pickDate({ title: lentOnLabel, value: draft.lentOn, maximumDate: today });
@@ -40,12 +42,14 @@ export default function DateFields({ draft, storedEntry, getErrorMessage, onChan
         error={getErrorMessage('dueOn')}
         onChange={onChange}
       />
-      <ReminderFields
-        dueOn={draft.dueOn}
-        plan={getDraftReminderPlan(draft)}
-        time={draft.reminderTime}
-        onChange={onChange}
-      />
+      {canRemind && (
+        <ReminderFields
+          dueOn={draft.dueOn}
+          plan={getDraftReminderPlan(draft)}
+          time={draft.reminderTime}
+          onChange={onChange}
+        />
+      )}
     </View>
   );
 }

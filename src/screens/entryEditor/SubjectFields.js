@@ -3,20 +3,18 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import InlineError from '../../components/InlineError';
+import SummaryCard from '../../components/SummaryCard';
 import TextField from '../../components/TextField';
-import { useFormatters } from '../../hooks/useFormatters';
 import AmountField from '../shared/AmountField';
 import DirectionKindFields from '../shared/DirectionKindFields';
 
-function LockNotice({ storedEntry }) {
+function LockNotice({ currency }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
-  const { repaidMinor, currency } = storedEntry;
   return (
     <View className="flex-row gap-1.5 px-1">
       <Icon name="lock-closed-outline" size={16} color="foreground-muted" />
       <AppText variant="caption" color="foreground-muted" className="flex-1">
-        {t('entryEditor.locked', { amount: formatAmount(repaidMinor, currency), currency })}
+        {t('entryEditor.locked', { currency })}
       </AppText>
     </View>
   );
@@ -41,7 +39,7 @@ export default function SubjectFields({ draft, storedEntry, getErrorMessage, onC
       <DirectionKindFields draft={draft} isKindLocked={isKindLocked} onChange={onChange} />
       <InlineError message={getErrorMessage('kind')} />
       {isMoney ? (
-        <>
+        <SummaryCard className="gap-2 p-4">
           <AmountField
             value={draft.amountText}
             currency={draft.currency}
@@ -49,11 +47,11 @@ export default function SubjectFields({ draft, storedEntry, getErrorMessage, onC
             onChangeText={(amountText) => onChange({ amountText })}
             onChangeCurrency={isCurrencyLocked ? undefined : (currency) => onChange({ currency })}
           />
-          {hasRepayments && <LockNotice storedEntry={storedEntry} />}
+          {hasRepayments && <LockNotice currency={storedEntry.currency} />}
           <TextField {...titleProps} label={t('entryForm.title')} placeholder={t('entryForm.titlePlaceholder')} />
-        </>
+        </SummaryCard>
       ) : (
-        <>
+        <SummaryCard className="gap-3 p-4">
           <TextField
             {...titleProps}
             icon="cube-outline"
@@ -70,7 +68,7 @@ export default function SubjectFields({ draft, storedEntry, getErrorMessage, onC
             error={getErrorMessage('quantity')}
             onChangeText={(quantityText) => onChange({ quantityText })}
           />
-        </>
+        </SummaryCard>
       )}
     </>
   );

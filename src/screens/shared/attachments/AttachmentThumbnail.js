@@ -20,7 +20,7 @@ export default function AttachmentThumbnail({ attachment, label, onPress, onRemo
         {isMissing ? (
           <>
             <Icon name="image-outline" size={26} color="foreground-muted" />
-            <AppText variant="badge" color="foreground-muted" maxFontSizeMultiplier={1.2} className="text-center">
+            <AppText variant="badge" color="foreground-muted" maxFontSizeMultiplier={1.2} className="px-2 text-center">
               {t('attachments.missing')}
             </AppText>
           </>
@@ -28,8 +28,8 @@ export default function AttachmentThumbnail({ attachment, label, onPress, onRemo
           <Image {...imageProps} contentFit="cover" style={StyleSheet.absoluteFill} />
         )}
         {attachment.kind === 'receipt' && !isMissing && (
-          <View className="absolute bottom-1.5 left-1.5 h-7 w-7 items-center justify-center rounded-full bg-surface">
-            <Icon name="receipt-outline" size={15} />
+          <View className="absolute bottom-1.5 left-1.5 h-6 w-6 items-center justify-center rounded-full bg-surface">
+            <Icon name="receipt-outline" size={14} />
           </View>
         )}
       </Pressable>
