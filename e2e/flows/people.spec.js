@@ -27,7 +27,7 @@ test('imports a contact, settles up with an offset and undoes it', async ({ page
   await expect(page.getByText('Nothing is open between you.')).toBeVisible();
 
   await pressControl(page, 'Undo');
-  await expect(page.getByText('20.00 GBP owed to me · I owe 5.00 GBP')).toBeVisible();
+  await expect(page.getByText('20.00 EUR owed to me · I owe 5.00 EUR')).toBeVisible();
 });
 
 test('picks a contact in Quick Add', async ({ page }) => {
@@ -36,8 +36,8 @@ test('picks a contact in Quick Add', async ({ page }) => {
   await fillField(page, 'Amount', '20');
   await pressControl(page, 'Contacts');
   await pressControl(page, 'Ben Walsh');
-  await expect(page.getByText('You lent Ben Walsh 20.00 GBP')).toBeVisible();
+  await expect(page.getByText('You lent Ben Walsh 20.00 EUR')).toBeVisible();
   await pressControl(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /^Lent 20.00 GBP to Ben Walsh/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Lent 20.00 EUR to Ben Walsh/ })).toBeVisible();
 });

@@ -5,6 +5,7 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import { TONES } from '../../components/tones';
 import { useColors } from '../../components/useColors';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { DIRECTIONS } from '../../domain/entries';
 import { getNetDirection } from '../../domain/personSummary';
 import { getBalanceRange, layOutStepChart } from '../../domain/stepChart';
@@ -14,6 +15,8 @@ import { TONES_BY_NET_DIRECTION, usePersonText } from '../shared/usePersonText';
 const CHART_HEIGHT = 72;
 // The marker of today's balance is centred on the edge of the plot, so the plot is inset by its radius.
 const MARKER_RADIUS = 4;
+// A longer amount does not fit between the two dates on a narrow phone, so it moves below them.
+const MAX_INLINE_PEAK_LENGTH = 13;
 
 function StepPlot({ history, width }) {
   const colors = useColors();
@@ -36,7 +39,13 @@ function StepPlot({ history, width }) {
         {DIRECTIONS.map((direction) => (
           <G key={direction}>
             <Path d={layout[direction].areaPath} fill={colors[direction]} fillOpacity={0.14} />
-            <Path d={layout[direction].linePath} stroke={colors[direction]} strokeWidth={2} strokeLinecap="round" />
+            <Path
+              d={layout[direction].linePath}
+              fill="none"
+              stroke={colors[direction]}
+              strokeWidth={2}
+              strokeLinecap="round"
+            />
           </G>
         ))}
         <Circle cx={plotSize.width} cy={layout.todayY} r={MARKER_RADIUS} fill={colors[TONES[todayTone].color]} />
@@ -50,6 +59,7 @@ export default function BalanceChart({ history }) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const { getBalanceText } = usePersonText();
+  const isCompact = useCompactLayout();
   const [width, setWidth] = useState(0);
   const { currency, points } = history;
   const { highestMinor, lowestMinor } = getBalanceRange(history);
@@ -62,6 +72,13 @@ export default function BalanceChart({ history }) {
     t('personDetail.chart.today', { balance: getBalanceText({ currency, netMinor: points.at(-1).balanceMinor }) }),
   ];
   const captionProps = { variant: 'caption', color: 'foreground-muted', maxFontSizeMultiplier: 1.3 };
+  const peakAmount = formatAmount(Math.max(highestMinor, -lowestMinor), currency);
+  const isPeakInline = !isCompact && peakAmount.length <= MAX_INLINE_PEAK_LENGTH;
+  const peakCaption = (
+    <AppText {...captionProps} className="shrink text-center">
+      {t('personDetail.chart.peak', { amount: peakAmount })}
+    </AppText>
+  );
   return (
     <View accessible role="img" aria-label={description.filter(Boolean).join(' ')} className="gap-1">
       <View
@@ -71,17 +88,12 @@ export default function BalanceChart({ history }) {
       >
         {width > 0 && <StepPlot history={history} width={width} />}
       </View>
-      <View className="flex-row gap-2">
-        <AppText {...captionProps} className="shrink-0">
-          {startDate}
-        </AppText>
-        <AppText {...captionProps} className="flex-1 text-center">
-          {t('personDetail.chart.peak', { amount: formatAmount(Math.max(highestMinor, -lowestMinor), currency) })}
-        </AppText>
-        <AppText {...captionProps} className="shrink-0">
-          {t('common.today')}
-        </AppText>
+      <View className="flex-row justify-between gap-2">
+        <AppText {...captionProps}>{startDate}</AppText>
+        {isPeakInline && peakCaption}
+        <AppText {...captionProps}>{t('common.today')}</AppText>
       </View>
+      {!isPeakInline && peakCaption}
     </View>
   );
 }
