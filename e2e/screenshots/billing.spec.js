@@ -62,7 +62,10 @@ test('the people limit', async ({ page }) => {
   await captureScreen(page, 'upgrade-people-limit');
 });
 
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+// A browser cannot scale text, but a window this narrow gets the same compact layout as very large text.
+const COMPACT_VIEWPORT = { width: 296, height: 568 };
+
+for (const [size, viewport] of Object.entries({ ...VIEWPORTS, compact: COMPACT_VIEWPORT })) {
   test(`the plan and Upgrade on a ${size} screen`, async ({ page }) => {
     await page.setViewportSize(viewport);
     await openApp(page, { scenario: 'freeTierLimits' });

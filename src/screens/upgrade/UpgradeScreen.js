@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import { playSaveHaptic } from '../../components/haptics';
@@ -14,6 +14,8 @@ import PurchaseActions from './PurchaseActions';
 import UpgradeHero from './UpgradeHero';
 import { usePurchase } from './usePurchase';
 
+const TALL_WINDOW_HEIGHT = 1000;
+
 function getStage({ isPro, wasProOnMount, outcome }) {
   if (isPro) return wasProOnMount ? 'owned' : 'unlocked';
   return outcome === 'pending' ? 'pending' : 'offer';
@@ -24,6 +26,7 @@ export default function UpgradeScreen({ route }) {
   const { t } = useTranslation();
   const { top, right } = useSafeAreaInsets();
   const isCompact = useCompactLayout();
+  const isTallWindow = useWindowDimensions().height > TALL_WINDOW_HEIGHT;
   const { setResult, closeWithResult } = useRouteResult();
   const purchase = usePurchase();
   const isPro = useLedgerStore((state) => state.settings.isPro);
@@ -50,8 +53,10 @@ export default function UpgradeScreen({ route }) {
   return (
     <View className="flex-1">
       <ScrollScreen footer={isCompact ? null : actions}>
-        <UpgradeHero stage={stage} limit={route.params?.limit} />
-        <BenefitList isPro={isPro} />
+        <View className={`grow ${isTallWindow ? 'justify-center' : 'justify-start'}`}>
+          <UpgradeHero stage={stage} limit={route.params?.limit} />
+          <BenefitList isPro={isPro} />
+        </View>
         {isCompact && <View className="mt-4 gap-2">{actions}</View>}
       </ScrollScreen>
       <View className="absolute" style={{ top: top + 12, right: right + 16 }}>
