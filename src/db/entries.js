@@ -24,7 +24,7 @@ export const ENTRY_SUMMARY_COLUMNS = `${buildSelectList('entries', SUMMARY_PROPE
   entries.amount_minor - entries.repaid_minor AS remainingMinor,
   COALESCE((SELECT name FROM people WHERE people.id = entries.person_id), '') AS personName`;
 
-export const ENTRY_COLUMNS = `${ENTRY_SUMMARY_COLUMNS}, ${buildSelectList('entries', DETAIL_PROPERTIES)}`;
+const ENTRY_COLUMNS = `${ENTRY_SUMMARY_COLUMNS}, ${buildSelectList('entries', DETAIL_PROPERTIES)}`;
 
 // These conditions match the WHERE clauses of the partial indexes.
 export const IS_OPEN = "entries.status = 'open' AND entries.deleted_at IS NULL";
@@ -56,16 +56,14 @@ export function selectOpenEntries(executor, filter = {}) {
   );
 }
 
-/** Returns up to `limit` summaries of completed entries, latest first, that follow the entry `after`, if given. */
-export function selectCompletedEntries(executor, { limit, after = null, ...filter }) {
+/** Returns up to `limit` summaries of completed entries, latest first. */
+export function selectCompletedEntries(executor, { limit, ...filter }) {
   const { conditions, params } = buildFilter(filter);
   const index = filter.personId ? 'entries_by_person' : 'entries_completed';
-  const cursorCondition = after ? 'AND (completed_at, id) < (?, ?)' : '';
-  const cursorParams = after ? [after.completedAt, after.id] : [];
   return executor.getAll(
     `SELECT ${ENTRY_SUMMARY_COLUMNS} FROM entries INDEXED BY ${index}
-     WHERE ${IS_COMPLETED} ${conditions} ${cursorCondition} ORDER BY completed_at DESC, id DESC LIMIT ?`,
-    [...params, ...cursorParams, limit],
+     WHERE ${IS_COMPLETED} ${conditions} ORDER BY completed_at DESC, id DESC LIMIT ?`,
+    [...params, limit],
   );
 }
 

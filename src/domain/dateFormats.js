@@ -18,10 +18,19 @@ function getUtcFormatter(locale, options) {
   return formattersByKey.get(key);
 }
 
-/** Formats a calendar date in a style of `OPTIONS_BY_STYLE`. The year is included unless `today` is in that year. */
+// Four months either side of today, a day and month are unambiguous even across New Year.
+const MAX_YEARLESS_DISTANCE_MS = 120 * 86_400_000;
+
+/** Returns true when a reader of `date` needs its year. Without `today`, as in a document, they always do. */
+export function needsYear(date, today) {
+  if (today === null) return true;
+  const isNearToday = Math.abs(Date.parse(date) - Date.parse(today)) <= MAX_YEARLESS_DISTANCE_MS;
+  return !isNearToday && date.slice(0, 4) !== today.slice(0, 4);
+}
+
+/** Formats a calendar date in a style of `OPTIONS_BY_STYLE`, with the year if it `needsYear`. */
 export function formatDate(date, { locale, style = 'short', today = null }) {
-  const isCurrentYear = today?.slice(0, 4) === date.slice(0, 4);
-  const options = isCurrentYear ? OPTIONS_BY_STYLE[style] : { ...OPTIONS_BY_STYLE[style], year: 'numeric' };
+  const options = needsYear(date, today) ? { ...OPTIONS_BY_STYLE[style], year: 'numeric' } : OPTIONS_BY_STYLE[style];
   return getUtcFormatter(locale, options).format(Date.parse(`${date}T12:00:00Z`));
 }
 

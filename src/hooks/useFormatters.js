@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../domain/calendarDates';
-import { formatDate, formatTime } from '../domain/dateFormats';
+import { formatDate, formatTime, needsYear } from '../domain/dateFormats';
 import { formatAmount, formatAmountNumber } from '../domain/money';
 import { getNumberSymbols } from '../domain/numberSymbols';
 import { useLedgerStore } from '../store/ledgerStore';
@@ -34,8 +34,10 @@ function createFormatters(t, { languageTag: locale, uses24HourClock }, today) {
       if (dayCount < 0) return t('due.daysAgo', { count: -dayCount });
       if (dayCount === 0) return t('due.today', { context });
       if (dayCount <= MAX_RELATIVE_FUTURE_DAYS) return t('due.inDays', { count: dayCount, context });
-      const isCurrentYear = dueOn.slice(0, 4) === today.slice(0, 4);
-      return t('due.date', { date: formatters.formatDate(dueOn, isCurrentYear ? 'weekday' : 'short'), context });
+      return t('due.date', {
+        date: formatters.formatDate(dueOn, needsYear(dueOn, today) ? 'short' : 'weekday'),
+        context,
+      });
     },
 
     /** Returns the title, after the quantity when that is above 1. */

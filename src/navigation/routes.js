@@ -1,5 +1,12 @@
 // Screens load on first use, which keeps their modules out of the launch.
 
+export const TAB_ROUTES = {
+  Home: () => require('../screens/home/HomeScreen').default,
+  People: () => require('../screens/people/PeopleScreen').default,
+  Completed: () => require('../screens/CompletedScreen').default,
+  Settings: () => require('../screens/settings/SettingsScreen').default,
+};
+
 /** Full screens that show the snackbar. */
 export const DETAIL_ROUTES = {
   EntryDetail: () => require('../screens/entryDetail/EntryDetailScreen').default,

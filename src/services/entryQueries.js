@@ -27,7 +27,7 @@ export function getEntryDetail(appContext, entryId) {
   });
 }
 
-/** Returns `{ entries, hasMore }`: up to `limit` completed entries that follow the entry `after`, latest first. */
+/** Returns `{ entries, hasMore }`: up to `limit` completed entries that match `filter`, latest first. */
 export async function getCompletedPage(appContext, { limit = PAGE_SIZE, ...filter } = {}) {
   const rows = await appContext.database.read((executor) =>
     selectCompletedEntries(executor, { ...filter, limit: limit + 1 }),

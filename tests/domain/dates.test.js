@@ -41,6 +41,8 @@ test.each([
 test.each([
   ['2027-01-17', 'en-US', 'Jan 17'],
   ['2027-01-17', 'de-DE', '17. Jan.'],
+  ['2026-12-12', 'en-GB', '12 Dec'],
+  ['2026-08-01', 'en-GB', '1 Aug 2026'],
   ['2025-06-01', 'en-GB', '1 Jun 2025'],
 ])('formats %s in %s as %s', (date, locale, expected) => {
   expect(formatDate(date, { locale, today: '2027-01-10' })).toBe(expected);

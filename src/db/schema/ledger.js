@@ -1,11 +1,13 @@
 // Content columns are nullable because a tombstone has no content. There are no foreign keys because a synced child
 // can arrive before its parent. content_hash is NULL until sync computes it, and again after each local change.
+// original_id is set on a record that a restore brought back under a new id.
 const SYNCED_COLUMNS = `
   id TEXT PRIMARY KEY NOT NULL,
   created_at INTEGER,
   updated_at INTEGER,
   deleted_at INTEGER,
   field_updated_at TEXT NOT NULL DEFAULT '{}',
+  original_id TEXT,
   unknown_fields TEXT,
   content_hash TEXT`;
 

@@ -1,13 +1,12 @@
 const SYNCED_TABLES = ['people', 'entries', 'repayments', 'attachments'];
 
-const ORIGINAL_ID_SCHEMA = SYNCED_TABLES.map(
+const ORIGINAL_ID_INDEXES = SYNCED_TABLES.map(
   (table) => `
-  ALTER TABLE ${table} ADD COLUMN original_id TEXT;
   CREATE INDEX ${table}_by_original_id ON ${table} (original_id) WHERE original_id IS NOT NULL;`,
 ).join('');
 
 // These tables are local to the device. account_id is NULL until the first transfer to or from a store.
-export const SYNC_SCHEMA = `${ORIGINAL_ID_SCHEMA}
+export const SYNC_SCHEMA = `${ORIGINAL_ID_INDEXES}
 
   CREATE TABLE sync_state (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -23,7 +23,8 @@ function useRowText(entry, { showsPerson, isAmountHidden }) {
   const hidesAmount = isMoney && isAmountHidden;
   const name = getPersonName(entry);
   const title = isMoney && hasCustomTitle(entry) ? entry.title : null;
-  const date = formatDate(entry.lentOn);
+  // A completed row has room for one date, that of its completion.
+  const date = entry.status === 'open' ? formatDate(entry.lentOn) : null;
 
   const sentence = t('entry.rowLabel', {
     context: entry.direction,
@@ -36,8 +37,7 @@ function useRowText(entry, { showsPerson, isAmountHidden }) {
   const subject = hidesAmount ? t('entry.hiddenAmount') : getSubject(entry);
   if (!showsPerson)
     return { accessibilityLabel, heading: getTitle(entry), value: isMoney ? subject : null, caption: date };
-  const dateCaption = entry.status === 'open' ? t('entry.since', { date }) : date;
-  return { accessibilityLabel, heading: name, value: subject, caption: title ?? dateCaption };
+  return { accessibilityLabel, heading: name, value: subject, caption: title ?? (date && t('entry.since', { date })) };
 }
 
 /** An open or completed entry in a list. Without `showsPerson`, the title leads. Other props go to the Pressable. */
