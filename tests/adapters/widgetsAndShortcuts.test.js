@@ -1,5 +1,6 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, Settings } from 'react-native';
+import NativeSettingsManager from 'react-native/Libraries/Settings/NativeSettingsManager';
 import { requestWidgetUpdate } from 'react-native-android-widget';
 import { createShortcuts } from '../../src/adapters/shortcuts';
 import { createWidgets } from '../../src/adapters/widgets';
@@ -12,8 +13,8 @@ jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
 }));
 
 /** Emits the event that React Native sends when Swift changes the standard UserDefaults. */
-function storePendingLink(url) {
-  DeviceEventEmitter.emit('settingsUpdated', { pendingLink: url });
+function emitPendingLink(id, url) {
+  DeviceEventEmitter.emit('settingsUpdated', { pendingLink: { id, url } });
 }
 
 function subscribeToLinks() {
@@ -23,6 +24,7 @@ function subscribeToLinks() {
 }
 
 afterEach(() => {
+  Settings.set({ pendingLink: '' });
   jest.restoreAllMocks();
   jest.clearAllMocks();
 });
@@ -56,16 +58,35 @@ describe('shortcuts', () => {
   test('delivers each link of a running app, also a repeated one', () => {
     const { receivedUrls, unsubscribe } = subscribeToLinks();
 
-    storePendingLink('lendkeep://add');
-    storePendingLink('lendkeep://add');
+    emitPendingLink('first', 'lendkeep://add');
+    emitPendingLink('second', 'lendkeep://add');
     unsubscribe();
 
     expect(receivedUrls).toEqual(['lendkeep://add', 'lendkeep://add']);
   });
 
+  test('clears a delivered link with a value that reaches the native module', () => {
+    const { unsubscribe } = subscribeToLinks();
+
+    emitPendingLink('first', 'lendkeep://add');
+    unsubscribe();
+
+    expect(NativeSettingsManager.setValues.mock.calls).toEqual([[{ pendingLink: '' }]]);
+  });
+
+  test('ignores a link that UserDefaults reports again before it is cleared', () => {
+    const { receivedUrls, unsubscribe } = subscribeToLinks();
+
+    emitPendingLink('first', 'lendkeep://add');
+    emitPendingLink('first', 'lendkeep://add');
+    unsubscribe();
+
+    expect(receivedUrls).toEqual(['lendkeep://add']);
+  });
+
   test('delivers a link that was left before the subscription once', () => {
     subscribeToLinks().unsubscribe();
-    storePendingLink('lendkeep://overdue');
+    emitPendingLink('first', 'lendkeep://overdue');
 
     const first = subscribeToLinks();
     first.unsubscribe();
