@@ -6,21 +6,39 @@ import useLatestCallback from 'use-latest-callback';
 import Button from '../components/Button';
 import Sheet from '../components/Sheet';
 import { useColors } from '../components/useColors';
+import { getWallClock } from '../domain/calendarDates';
+import { encodeLocalTimestamp, resolveLocalTimestamp } from '../domain/localTimestamps';
+import { clock } from './device';
 
-// The picker works in UTC, so a calendar date or time of day never passes through the device's time zone.
-function toDate(mode, value) {
-  return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+// Android's dialog ends at 2100. Unbounded, the iOS year wheel reaches years that are not four digits long.
+const EARLIEST_DATE = '1970-01-01';
+const LATEST_DATE = '2100-12-31';
+
+// The picker works in the device's time zone, because Android applies its limits in that zone whatever `timeZoneName`
+// is. The conversions use Intl, because Hermes' `Date` keeps the previous zone after a change.
+function createDate(wallClock) {
+  return new Date(resolveLocalTimestamp(encodeLocalTimestamp(wallClock), clock.getTimeZone()));
 }
 
-function fromDate(mode, date) {
-  return mode === 'date' ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16);
+function convertToDate(mode, value) {
+  return createDate(mode === 'date' ? { date: value, time: '12:00' } : { date: '2000-01-01', time: value });
+}
+
+function convertToValue(mode, date) {
+  return getWallClock(date.getTime(), clock.getTimeZone())[mode];
 }
 
 function getLimitProps({ minimumDate, maximumDate }) {
   return {
-    minimumDate: minimumDate ? new Date(`${minimumDate}T00:00:00Z`) : undefined,
-    maximumDate: maximumDate ? new Date(`${maximumDate}T23:59:59Z`) : undefined,
+    minimumDate: createDate({ date: minimumDate, time: '00:00' }),
+    maximumDate: createDate({ date: maximumDate, time: '23:59' }),
   };
+}
+
+// The iOS picker shows a `date` outside its limits as the nearest limit, and emits no change for that.
+function clampDate(date, { minimumDate, maximumDate }) {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
 }
 
 function IosPicker({ mode, title, value, onClose, ...limits }) {
@@ -33,10 +51,9 @@ function IosPicker({ mode, title, value, onClose, ...limits }) {
         <NativePicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          timeZoneName="UTC"
           accentColor={colors['primary-text']}
-          value={toDate(mode, selectedValue)}
-          onValueChange={(_event, date) => setSelectedValue(fromDate(mode, date))}
+          value={convertToDate(mode, selectedValue)}
+          onValueChange={(_event, date) => setSelectedValue(convertToValue(mode, date))}
           {...getLimitProps(limits)}
         />
       </View>
@@ -46,14 +63,13 @@ function IosPicker({ mode, title, value, onClose, ...limits }) {
 
 // On Android the picker is a system dialog that opens again whenever a callback changes identity.
 function AndroidPicker({ mode, value, locale, onClose, ...limits }) {
-  const handleValueChange = useLatestCallback((_event, selectedDate) => onClose(fromDate(mode, selectedDate)));
+  const handleValueChange = useLatestCallback((_event, selectedDate) => onClose(convertToValue(mode, selectedDate)));
   const handleDismiss = useLatestCallback(() => onClose(null));
   return (
     <NativePicker
       mode={mode}
-      timeZoneName="UTC"
       is24Hour={locale.uses24HourClock ?? undefined}
-      value={toDate(mode, value)}
+      value={convertToDate(mode, value)}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
       {...getLimitProps(limits)}
@@ -65,6 +81,8 @@ function AndroidPicker({ mode, value, locale, onClose, ...limits }) {
  * The platform's picker for a calendar date (`mode` 'date') or an `HH:mm` time ('time'). `onClose` receives the chosen
  * value, or null when the user cancels.
  */
-export default function DateTimePicker(props) {
-  return Platform.OS === 'ios' ? <IosPicker {...props} /> : <AndroidPicker {...props} />;
+export default function DateTimePicker({ value, minimumDate, maximumDate, ...props }) {
+  const Picker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
+  const limits = { minimumDate: minimumDate ?? EARLIEST_DATE, maximumDate: maximumDate ?? LATEST_DATE };
+  return <Picker {...props} {...limits} value={props.mode === 'date' ? clampDate(value, limits) : value} />;
 }
