@@ -73,6 +73,12 @@ function checkBackupRules(application, readXmlResource) {
   }
 }
 
+function checkAccentColor(readXmlResource) {
+  for (const resource of ['@values/styles', '@values/colors', '@values-night/colors']) {
+    assert(readXmlResource(resource).includes('name="colorAccent"'), `${resource} lacks colorAccent`);
+  }
+}
+
 async function checkAndroidProject(projectDirectory) {
   const mainDirectory = path.join(projectDirectory, 'android/app/src/main');
   const readXmlResource = (resource) =>
@@ -84,6 +90,7 @@ async function checkAndroidProject(projectDirectory) {
   checkShortcuts(manifest, readXmlResource, await AndroidConfig.Package.getApplicationIdAsync(projectDirectory));
   checkWidgets(application, readXmlResource);
   checkBackupRules(application, readXmlResource);
+  checkAccentColor(readXmlResource);
 }
 
 module.exports = { checkAndroidProject };
