@@ -1,9 +1,14 @@
 import { IS_VISIBLE_PERSON } from './people';
 import { selectRecordsById, TABLES_BY_RECORD_TYPE } from './records';
 
-function getBackupCondition(type) {
-  return type === 'person' ? IS_VISIBLE_PERSON : 'deleted_at IS NULL';
-}
+// The rows that a backup holds. An attachment that another device added to a deleted entry is live until the purge.
+const BACKUP_CONDITIONS = {
+  person: IS_VISIBLE_PERSON,
+  entry: 'deleted_at IS NULL',
+  repayment: 'deleted_at IS NULL',
+  attachment: `deleted_at IS NULL
+    AND NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = entry_id AND entries.deleted_at IS NOT NULL)`,
+};
 
 async function selectRecordsOfRows(executor, type, rows) {
   const ids = rows.map((row) => row.id);
@@ -18,7 +23,7 @@ async function selectRecordsOfRows(executor, type, rows) {
 export async function selectBackupPage(executor, type, { afterRowId, limit }) {
   const rows = await executor.getAll(
     `SELECT id, rowid AS rowId FROM ${TABLES_BY_RECORD_TYPE[type]}
-     WHERE rowid > ? AND ${getBackupCondition(type)} ORDER BY rowid LIMIT ?`,
+     WHERE rowid > ? AND ${BACKUP_CONDITIONS[type]} ORDER BY rowid LIMIT ?`,
     [afterRowId, limit],
   );
   return { records: await selectRecordsOfRows(executor, type, rows), lastRowId: rows.at(-1)?.rowId };
@@ -38,15 +43,15 @@ export async function selectRestoredCopies(executor, type) {
   return selectRecordsOfRows(executor, type, rows);
 }
 
-export async function selectLiveAttachmentIds(executor) {
-  const rows = await executor.getAll('SELECT id FROM attachments WHERE deleted_at IS NULL');
+export async function selectBackupAttachmentIds(executor) {
+  const rows = await executor.getAll(`SELECT id FROM attachments WHERE ${BACKUP_CONDITIONS.attachment}`);
   return rows.map((row) => row.id);
 }
 
 /** Returns `{ person, entry, repayment, attachment }`, the number of records of each type that a backup holds. */
 export function countBackupRecords(executor) {
   const columns = Object.entries(TABLES_BY_RECORD_TYPE).map(
-    ([type, table]) => `(SELECT COUNT(*) FROM ${table} WHERE ${getBackupCondition(type)}) AS ${type}`,
+    ([type, table]) => `(SELECT COUNT(*) FROM ${table} WHERE ${BACKUP_CONDITIONS[type]}) AS ${type}`,
   );
   return executor.getFirst(`SELECT ${columns}`);
 }

@@ -1,10 +1,9 @@
 import { ENTRY_SUMMARY_COLUMNS } from './entries';
-import { REPAYMENT_COLUMNS } from './repayments';
+import { PAYMENT_ORDER, REPAYMENT_COLUMNS } from './repayments';
 
 // A repayment in another currency than its entry, which a sync merge can leave, does not count toward the entry.
 const COUNTED_REPAYMENTS = `entries JOIN repayments ON repayments.entry_id = entries.id
   AND repayments.currency = entries.currency AND repayments.deleted_at IS NULL AND entries.deleted_at IS NULL`;
-const PAYMENT_ORDER = 'repayments.paid_on, repayments.created_at, repayments.rowid';
 
 /** Returns a summary of every live entry, with its note, oldest first. */
 export function selectExportEntries(executor) {

@@ -13,7 +13,7 @@ export function selectPerson(executor, personId) {
 
 export function selectRecentPeople(executor, limit) {
   return executor.getAll(
-    `SELECT ${PERSON_COLUMNS} FROM people WHERE deleted_at IS NULL
+    `SELECT ${PERSON_COLUMNS} FROM people WHERE ${IS_VISIBLE_PERSON}
      ORDER BY COALESCE(last_used_at, created_at) DESC, rowid DESC LIMIT ?`,
     [limit],
   );

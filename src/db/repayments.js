@@ -11,6 +11,9 @@ export const REPAYMENT_COLUMNS = buildSelectList('repayments', [
   'createdAt',
 ]);
 
+/** The offset and the payment of one settlement have the same instant; `kind` puts the offset first on every device. */
+export const PAYMENT_ORDER = 'repayments.paid_on, repayments.created_at, repayments.kind, repayments.rowid';
+
 export function selectRepayment(executor, repaymentId) {
   return executor.getFirst(`SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE id = ? AND deleted_at IS NULL`, [
     repaymentId,
@@ -21,7 +24,7 @@ export function selectRepayment(executor, repaymentId) {
 export function selectRepayments(executor, entryId) {
   return executor.getAll(
     `SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE entry_id = ? AND deleted_at IS NULL
-     ORDER BY paid_on, created_at, rowid`,
+     ORDER BY ${PAYMENT_ORDER}`,
     [entryId],
   );
 }

@@ -39,10 +39,11 @@ export function addRunningBalances(entry, repayments) {
 
 /** Returns the distinct `{ preset, amountMinor }` shortcuts for the next repayment: `all`, `half` and `previous`. */
 export function getRepaymentPresets({ remainingMinor, repayments }) {
+  const previousPayment = repayments.filter(({ kind }) => kind === 'payment').at(-1);
   const candidates = [
     { preset: 'all', amountMinor: remainingMinor },
     { preset: 'half', amountMinor: Math.floor(remainingMinor / 2) },
-    { preset: 'previous', amountMinor: repayments.at(-1)?.amountMinor ?? 0 },
+    { preset: 'previous', amountMinor: previousPayment?.amountMinor ?? 0 },
   ];
   const isFirstOfAmount = (candidate) =>
     candidates.find(({ amountMinor }) => amountMinor === candidate.amountMinor) === candidate;

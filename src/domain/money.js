@@ -7,12 +7,14 @@ const ARABIC_DECIMAL_SEPARATOR = '٫';
 
 // A Unicode currency sign with an optional country prefix (R$), or a symbol that is written in letters.
 const CURRENCY_SYMBOL = String.raw`[a-z]{0,2}\p{Sc}|(?:kr|zł|kč|ft|lei|rp|rs|rm|fr|лв|руб|грн|r)\.?|[円元원]`;
+// After the number, these scale it and so must not be ignored: 2k€, 1.5M$, 50¢.
+const SCALING_SUFFIX = String.raw`[kmb][a-z]?\p{Sc}|¢`;
 const ANY_GROUP_SEPARATOR = /[ '٬.,]/g;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
 
 function stripCurrency(text, currency) {
   const marker = `(?:${currency}|${CURRENCY_SYMBOL})`;
-  return text.replace(new RegExp(`^${marker} *| *${marker}$`, 'giu'), '');
+  return text.replace(new RegExp(`^${marker} *| *(?!${SCALING_SUFFIX})${marker}$`, 'giu'), '');
 }
 
 function hasOtherCurrencyCode(text, currency) {

@@ -1,5 +1,7 @@
+import { removeInvisibleCharacters } from './text';
+
 const DECIMAL_DIGIT = /\p{Nd}/u;
-const BIDI_CONTROLS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const WIDTH_VARIANTS = /[\uff01-\uffee]/g;
 
 // Constructing a formatter is slow on Android.
 const symbolsByLocale = new Map();
@@ -8,10 +10,7 @@ const symbolsByLocale = new Map();
 export function getNumberSymbols(locale) {
   if (!symbolsByLocale.has(locale)) {
     const formatter = new Intl.NumberFormat(locale);
-    const separators = formatter
-      .format(1234567.5)
-      .replace(BIDI_CONTROLS, '')
-      .match(/\P{Nd}/gu);
+    const separators = removeInvisibleCharacters(formatter.format(1234567.5)).match(/\P{Nd}/gu);
     symbolsByLocale.set(locale, {
       formatInteger: (value) => formatter.format(value),
       digits: Array.from({ length: 10 }, (_, digit) => formatter.format(digit)),
@@ -30,12 +29,14 @@ function getDigitValue(digit) {
   return offset % 10;
 }
 
-/** Returns `text` trimmed, with ASCII digits, ASCII spaces and apostrophes, and no invisible direction marks. */
+/**
+ * Returns `text` trimmed, with ASCII digits, spaces and apostrophes, and no invisible characters. NFKC is limited to
+ * width variants, because it would turn 19⁹⁹ into 1999.
+ */
 export function normalizeNumberText(text) {
-  return text
+  return removeInvisibleCharacters(text)
+    .replace(WIDTH_VARIANTS, (character) => character.normalize('NFKC'))
     .replace(/[’‘`´ʼ]/g, "'")
-    .normalize('NFKC')
-    .replace(BIDI_CONTROLS, '')
     .replace(/\p{Nd}/gu, getDigitValue)
     .replace(/[،、]/g, ',')
     .replace(/。/g, '.')

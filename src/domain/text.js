@@ -1,4 +1,6 @@
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+// Direction controls and zero-width spaces. The joiners U+200C and U+200D stay: Persian and emoji need them.
+const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 // These letters have no Unicode decomposition, so normalization leaves them unchanged.
 const LETTER_EQUIVALENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
@@ -14,9 +16,15 @@ export function normalizeSearchText(text) {
     .normalize('NFC');
 }
 
-/** Trims `text` and collapses each run of whitespace, pasted line breaks included, to one space. */
+export function removeInvisibleCharacters(text) {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+/** Trims `text`, removes invisible characters and collapses each run of whitespace, line breaks included, to a space. */
 export function normalizeLine(text) {
-  return text.replace(/[\s\0]+/g, ' ').trim();
+  return removeInvisibleCharacters(text)
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
 }
 
 /** Trims multi-line `text`; returns null when it is missing or blank. SQLite bindings truncate text at U+0000. */

@@ -62,6 +62,18 @@ test('reopens an entry when its repayment arrives deleted', async () => {
   expect(await getEntryDetail(appContext, 'entry-1')).toMatchObject({ remainingMinor: 5000, status: 'open' });
 });
 
+test('lists the offset of a settlement before its payment, whichever arrives first', async () => {
+  const appContext = await createTestContext();
+  const offset = { ...REPAYMENT_RECORD, id: 'repayment-2', kind: 'offset' };
+
+  await mergeInTransaction(appContext, [ENTRY_RECORD, REPAYMENT_RECORD, offset]);
+
+  expect((await getEntryDetail(appContext, 'entry-1')).repayments).toMatchObject([
+    { kind: 'offset' },
+    { kind: 'payment' },
+  ]);
+});
+
 test('makes merged titles and names searchable', async () => {
   const appContext = await createTestContext();
 

@@ -4,15 +4,27 @@ import { getChangedFieldTimestamps } from '../../src/domain/fieldTimestamps';
 import { normalizeSearchText } from '../../src/domain/text';
 
 test('offers all, half and the previous amount for a repayment', () => {
-  expect(getRepaymentPresets({ remainingMinor: 1001, repayments: [{ amountMinor: 200 }] })).toEqual([
+  expect(getRepaymentPresets({ remainingMinor: 1001, repayments: [{ kind: 'payment', amountMinor: 200 }] })).toEqual([
     { preset: 'all', amountMinor: 1001 },
     { preset: 'half', amountMinor: 500 },
     { preset: 'previous', amountMinor: 200 },
   ]);
 });
 
+test('does not offer an offset as the previous amount', () => {
+  const repayments = [
+    { kind: 'payment', amountMinor: 200 },
+    { kind: 'offset', amountMinor: 137 },
+  ];
+
+  expect(getRepaymentPresets({ remainingMinor: 1000, repayments })).toContainEqual({
+    preset: 'previous',
+    amountMinor: 200,
+  });
+});
+
 test('offers no repayment preset of zero or above the remaining balance', () => {
-  expect(getRepaymentPresets({ remainingMinor: 1, repayments: [{ amountMinor: 200 }] })).toEqual([
+  expect(getRepaymentPresets({ remainingMinor: 1, repayments: [{ kind: 'payment', amountMinor: 200 }] })).toEqual([
     { preset: 'all', amountMinor: 1 },
   ]);
 });

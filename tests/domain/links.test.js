@@ -51,6 +51,7 @@ describe('parseLink', () => {
     [`add?title=${'a'.repeat(5000)}`, 'linkTooLong'],
     ['add?direction=gave', 'linkDirectionInvalid'],
     ['add?due=2027-02-30', 'linkDueInvalid'],
+    ['add?due=0001-01-01', 'linkDueInvalid'],
     ['add?amount=5&currency=EURO', 'linkCurrencyInvalid'],
     ['add?amount=-5', 'linkAmountInvalid'],
     ['add?amount=1.5&currency=JPY', 'linkAmountInvalid'],

@@ -28,6 +28,7 @@ test.each([
   ['money without an amount', { amountMinor: null }],
   ['an unknown currency', { currency: 'ZZZ' }],
   ['an impossible date', { lentOn: '2027-02-30' }],
+  ['a due date whose reminders would have five-digit years', { dueOn: '9999-12-31' }],
   ['a title that is too long', { title: 'x'.repeat(101) }],
   ['a missing title', { title: undefined }],
   ['a path as an id', { personId: '../settings' }],

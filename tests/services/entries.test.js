@@ -53,6 +53,7 @@ describe('createEntry', () => {
     ['quantityOutOfRange', { kind: 'item', quantity: 10000 }],
     ['amountTooLarge', { amountMinor: 10_000_000_000_000 }],
     ['valueInvalid', { currency: 'XAU' }],
+    ['valueInvalid', { dueOn: '9999-12-31', reminderPlan: 'weekly_after' }],
     ['dateInFuture', { lentOn: '2027-01-11' }],
     ['dateBeforeLentOn', { dueOn: '2027-01-09' }],
   ])('rejects an entry with %s', async (code, fields) => {

@@ -18,6 +18,14 @@ describe('createPerson', () => {
     });
   });
 
+  test.each([
+    ['removes the direction marks of a pasted name', '\u202aSam\u202c', 'Sam'],
+    ['removes an override that would reverse the amount after the name', 'Sam\u202e', 'Sam'],
+    ['keeps the joiner of an emoji', 'Sam 👩\u200d🔧', 'Sam 👩\u200d🔧'],
+  ])('%s', async (_, name, expectedName) => {
+    expect((await createPerson(appContext, { name })).name).toBe(expectedName);
+  });
+
   test('allows two people with one name', async () => {
     const firstPerson = await createPerson(appContext, { name: 'Sam' });
     const secondPerson = await createPerson(appContext, { name: 'Sam' });
@@ -27,6 +35,7 @@ describe('createPerson', () => {
 
   test.each([
     ['nameRequired', { name: '  ' }],
+    ['nameRequired', { name: '\u200b' }],
     ['nameTooLong', { name: 'a'.repeat(81) }],
     ['noteTooLong', { name: 'Sam', note: 'a'.repeat(5001) }],
   ])('rejects invalid input with %s', async (code, input) => {

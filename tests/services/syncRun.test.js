@@ -2,6 +2,7 @@ import { decodeRecordFile, encodeRecord } from '../../src/domain/sync/syncFiles'
 import { deleteEntry, updateEntry } from '../../src/services/entries';
 import { getEntryDetail, getHomeData } from '../../src/services/entryQueries';
 import { deletePerson } from '../../src/services/people';
+import { getPersonSuggestions } from '../../src/services/personSearch';
 import { disableSync } from '../../src/services/sync/syncSettings';
 import { ENTRY_RECORD } from '../support/recordFixtures';
 import { addTestPhoto, createSyncedDevice, syncDevices } from '../support/syncDevices';
@@ -94,6 +95,16 @@ describe('records', () => {
     await syncDevices(phone, tablet, phone);
 
     expect((await getHomeData(phone)).entries).toMatchObject([{ title: 'Taxi', personName: 'Sam' }]);
+  });
+
+  test('keeps a deleted person among the recent people while an entry refers to them', async () => {
+    await deleteEntry(phone, entry.id);
+    await deletePerson(phone, entry.personId);
+    await createTestEntry(tablet, { title: 'Taxi' });
+
+    await syncDevices(phone, tablet);
+
+    expect(await getPersonSuggestions(tablet)).toMatchObject([{ name: 'Sam' }]);
   });
 
   test('merges past the free-tier limits', async () => {

@@ -1,4 +1,4 @@
-import { countBackupRecords, selectBackupPage, selectLiveAttachmentIds } from '../../db/backup';
+import { countBackupRecords, selectBackupPage, selectBackupAttachmentIds } from '../../db/backup';
 import {
   assertWithinBackupLimits,
   encodeManifest,
@@ -28,7 +28,7 @@ export function getBackupContents(appContext) {
 async function findStoredPhotoPaths(executor, files) {
   const photoPaths = [];
   let byteCount = 0;
-  for (const path of (await selectLiveAttachmentIds(executor)).map(getPhotoPath)) {
+  for (const path of (await selectBackupAttachmentIds(executor)).map(getPhotoPath)) {
     if (!(await files.exists(path))) continue;
     photoPaths.push(path);
     byteCount += await files.getSize(path);

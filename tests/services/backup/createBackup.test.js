@@ -1,8 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { createBackup, getBackupContents, shareBackup } from '../../../src/services/backup/createBackup';
 import { deleteEntry } from '../../../src/services/entries';
-import { addTestPhoto } from '../../support/syncDevices';
+import { addTestPhoto, createSyncedDevice, syncDevices } from '../../support/syncDevices';
 import { createBackedUpLedger, createBackupBytes } from '../../support/testBackups';
+import { createTestEntry } from '../../support/testContext';
 
 test('writes a manifest, the record pages and the photos', async () => {
   const { attachment, backupBytes } = await createBackedUpLedger();
@@ -22,6 +23,20 @@ test('leaves out a deleted entry with its repayments and photos', async () => {
   await deleteEntry(appContext, entry.id);
 
   const backupBytes = await createBackupBytes(appContext);
+
+  expect(Object.keys(unzipSync(backupBytes))).toEqual(['manifest.json', 'records/person-1.jsonl']);
+});
+
+test('leaves out a photo that another device added to a deleted entry', async () => {
+  const phone = await createSyncedDevice();
+  const tablet = await createSyncedDevice(phone);
+  const entry = await createTestEntry(phone);
+  await syncDevices(phone, tablet);
+  await addTestPhoto(tablet, entry);
+  await deleteEntry(phone, entry.id);
+  await syncDevices(phone, tablet);
+
+  const backupBytes = await createBackupBytes(tablet);
 
   expect(Object.keys(unzipSync(backupBytes))).toEqual(['manifest.json', 'records/person-1.jsonl']);
 });
