@@ -28,12 +28,3 @@ export function countExportRows(executor) {
        (SELECT COUNT(*) FROM ${COUNTED_REPAYMENTS}) AS repayments`,
   );
 }
-
-/** Returns the repayments of the entries in `entryIds`, in payment order. */
-export function selectRepaymentsOfEntries(executor, entryIds) {
-  return executor.getAll(
-    `SELECT ${REPAYMENT_COLUMNS} FROM ${COUNTED_REPAYMENTS}
-     WHERE entries.id IN (SELECT value FROM json_each(?)) ORDER BY ${PAYMENT_ORDER}`,
-    [JSON.stringify(entryIds)],
-  );
-}

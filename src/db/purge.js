@@ -1,6 +1,6 @@
 import { getContentProperties } from '../domain/sync/records';
-import { IN_ID_LIST, TABLES_BY_RECORD_TYPE } from './records';
-import { updateRow } from './rows';
+import { TABLES_BY_RECORD_TYPE } from './records';
+import { deleteRows, updateRows } from './rows';
 
 // `hasContent` is false once a row is only a tombstone. `isInUse` holds back a row that a screen still displays: the
 // person of a live entry, and the entry of an unmatched repayment.
@@ -39,13 +39,13 @@ export async function selectExpiredIds(executor, type, { cutoff, keepsTombstones
 }
 
 /** Reduces rows to their tombstones. `content_hash` stays valid, because it covers only the tombstone. */
-export async function eraseRowContent(executor, type, ids) {
-  const values = { ...PURGE_RULES[type].erasedColumns, unknownFields: null };
-  for (const id of ids) await updateRow(executor, TABLES_BY_RECORD_TYPE[type], id, values);
+export function eraseRowContent(executor, type, ids) {
+  const rows = ids.map((id) => ({ id, ...PURGE_RULES[type].erasedColumns, unknownFields: null }));
+  return updateRows(executor, TABLES_BY_RECORD_TYPE[type], rows);
 }
 
-export function deleteRows(executor, type, ids) {
-  return executor.run(`DELETE FROM ${TABLES_BY_RECORD_TYPE[type]} WHERE id ${IN_ID_LIST}`, [JSON.stringify(ids)]);
+export function deleteExpiredRows(executor, type, ids) {
+  return deleteRows(executor, TABLES_BY_RECORD_TYPE[type], ids);
 }
 
 /**

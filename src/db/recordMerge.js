@@ -1,12 +1,14 @@
 import isDeepEqual from 'fast-deep-equal';
+import { groupByKey } from '../domain/collections';
 import { getMatchingRepayments } from '../domain/entries';
+import { getPhotoPath } from '../domain/filePaths';
 import { mergeRecordVersions } from '../domain/sync/merge';
-import { getPhotoPath, isTombstone, RECORD_TYPES } from '../domain/sync/records';
+import { isTombstone } from '../domain/sync/records';
 import { normalizeSearchText } from '../domain/text';
 import { getDerivedEntryColumns } from './entries';
-import { IN_ID_LIST, selectRecordsById, TABLES_BY_RECORD_TYPE, toRowValues } from './records';
-import { REPAYMENT_COLUMNS } from './repayments';
-import { insertRow, updateRow } from './rows';
+import { selectRecordsById, TABLES_BY_RECORD_TYPE, toRowValues } from './records';
+import { selectRepaymentsOfEntries } from './repayments';
+import { insertRows, updateRow, updateRows } from './rows';
 import { insertReviewCandidate } from './unmatchedRepayments';
 
 function getLocalColumns(record) {
@@ -15,44 +17,49 @@ function getLocalColumns(record) {
   return {};
 }
 
-function getOutcome(storedRecord, mergedRecord) {
-  if (!storedRecord) return 'added';
-  return isDeepEqual(storedRecord, mergedRecord) ? 'unchanged' : 'updated';
+/** Returns `{ storedRecord, mergedRecord }` for each record that `incomingRecords`, all of `type`, add or change. */
+async function findChanges(executor, type, incomingRecords) {
+  const versionsById = groupByKey(incomingRecords, (record) => record.id);
+  const storedRecords = await selectRecordsById(executor, type, [...versionsById.keys()]);
+  return Array.from(versionsById, ([id, versions]) => {
+    const storedRecord = storedRecords.get(id);
+    return { storedRecord, mergedRecord: mergeRecordVersions(...versions, ...(storedRecord ? [storedRecord] : [])) };
+  }).filter(({ storedRecord, mergedRecord }) => !isDeepEqual(storedRecord, mergedRecord));
 }
 
 /** A tombstone leaves the row's content in place until the purge, as a local delete does. */
-function writeRecord(transaction, record, outcome) {
-  const table = TABLES_BY_RECORD_TYPE[record.type];
-  const values = {
-    ...toRowValues(record),
-    ...getLocalColumns(record),
-    updatedAt: transaction.now,
-    contentHash: null,
-  };
-  return outcome === 'added'
-    ? insertRow(transaction, table, { ...values, id: record.id })
-    : updateRow(transaction, table, record.id, values);
+async function writeChanges(transaction, type, changes) {
+  const table = TABLES_BY_RECORD_TYPE[type];
+  const newRows = [];
+  for (const { storedRecord, mergedRecord } of changes) {
+    const values = {
+      ...toRowValues(mergedRecord),
+      ...getLocalColumns(mergedRecord),
+      updatedAt: transaction.now,
+      contentHash: null,
+    };
+    if (storedRecord) await updateRow(transaction, table, mergedRecord.id, values);
+    else newRows.push({ id: mergedRecord.id, ...values });
+  }
+  await insertRows(transaction, table, newRows);
 }
 
-/** Recomputes the derived columns of `entryIds` and flags their unmatched repayments, with two reads in all. */
+/** Recomputes the derived columns of `entryIds` and flags their unmatched repayments. */
 async function reconcileEntries(transaction, entryIds) {
   const entriesById = await selectRecordsById(transaction, 'entry', entryIds);
-  const repaymentsByEntryId = new Map(entryIds.map((entryId) => [entryId, []]));
-  const repayments = await transaction.getAll(
-    `SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE entry_id ${IN_ID_LIST} AND deleted_at IS NULL`,
-    [JSON.stringify(entryIds)],
-  );
-  for (const repayment of repayments) repaymentsByEntryId.get(repayment.entryId).push(repayment);
+  const repayments = await selectRepaymentsOfEntries(transaction, [...entriesById.keys()]);
+  const repaymentsByEntryId = groupByKey(repayments, (repayment) => repayment.entryId);
 
+  const derivedRows = [];
   for (const entry of entriesById.values()) {
-    const entryRepayments = repaymentsByEntryId.get(entry.id);
+    const entryRepayments = repaymentsByEntryId.get(entry.id) ?? [];
     const matchingRepayments = getMatchingRepayments(entry, entryRepayments);
     for (const repayment of entryRepayments) {
       if (!matchingRepayments.includes(repayment)) await insertReviewCandidate(transaction, repayment.id);
     }
-    if (isTombstone(entry)) continue;
-    await updateRow(transaction, 'entries', entry.id, getDerivedEntryColumns(entry, entryRepayments));
+    if (!isTombstone(entry)) derivedRows.push({ id: entry.id, ...getDerivedEntryColumns(entry, entryRepayments) });
   }
+  await updateRows(transaction, 'entries', derivedRows);
 }
 
 /** Returns the ids of the entries whose derived columns depend on any of `records`. */
@@ -64,33 +71,19 @@ function getDependentEntryIds(records) {
 }
 
 /**
- * Merges validated `records`, of any types and in any order, into the database. Returns a count by outcome:
- * `{ added, updated, unchanged }`. `transaction` must be exempt from the free-tier limits.
+ * Merges validated `records`, of any types and in any order, into the database. `transaction` must be exempt from the
+ * free-tier limits.
  */
 export async function mergeRecords(transaction, records) {
-  const counts = { added: 0, updated: 0, unchanged: 0 };
-  const entryIds = new Set();
-
-  for (const type of RECORD_TYPES) {
-    const incomingRecords = records.filter((record) => record.type === type);
-    if (incomingRecords.length === 0) continue;
-    const incomingIds = incomingRecords.map((record) => record.id);
-    const storedRecords = await selectRecordsById(transaction, type, incomingIds);
-
-    for (const incomingRecord of incomingRecords) {
-      const storedRecord = storedRecords.get(incomingRecord.id);
-      const mergedRecord = mergeRecordVersions(storedRecord ?? incomingRecord, incomingRecord);
-      const outcome = getOutcome(storedRecord, mergedRecord);
-      counts[outcome] += 1;
-      if (outcome === 'unchanged') continue;
-
-      await writeRecord(transaction, mergedRecord, outcome);
-      storedRecords.set(mergedRecord.id, mergedRecord);
-      getDependentEntryIds([storedRecord, mergedRecord]).forEach((entryId) => entryIds.add(entryId));
-      transaction.markChanged();
-    }
+  const changes = [];
+  for (const [type, incomingRecords] of groupByKey(records, (record) => record.type)) {
+    const typeChanges = await findChanges(transaction, type, incomingRecords);
+    await writeChanges(transaction, type, typeChanges);
+    changes.push(...typeChanges);
   }
+  if (changes.length === 0) return;
 
-  if (entryIds.size > 0) await reconcileEntries(transaction, [...entryIds]);
-  return counts;
+  const changedRecords = changes.flatMap(({ storedRecord, mergedRecord }) => [storedRecord, mergedRecord]);
+  await reconcileEntries(transaction, getDependentEntryIds(changedRecords));
+  transaction.markChanged();
 }

@@ -6,7 +6,7 @@ import {
   RECORD_SCHEMA_VERSION,
   toTombstone,
 } from '../domain/sync/records';
-import { buildSelectList } from './rows';
+import { buildSelectList, IN_ID_LIST } from './rows';
 
 // Converts between rows of the synced tables and the records that sync and backup exchange.
 
@@ -16,9 +16,6 @@ export const TABLES_BY_RECORD_TYPE = {
   repayment: 'repayments',
   attachment: 'attachments',
 };
-
-/** Matches any id of a JSON array, which is bound as one parameter whatever its length. */
-export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
 
 function toRecord(type, { fieldUpdatedAt, unknownFields, originalId, ...columns }) {
   const record = {

@@ -1,5 +1,5 @@
 import { ENTRY_SUMMARY_COLUMNS, IS_OPEN } from './entries';
-import { buildInsertStatement } from './rows';
+import { deleteRows, insertRows } from './rows';
 
 const HAS_REMINDER_PLAN = `${IS_OPEN} AND entries.due_on IS NOT NULL AND entries.reminder_plan != 'none'`;
 
@@ -40,14 +40,12 @@ export function selectScheduledReminders(executor) {
   return executor.getAll('SELECT id, signature FROM scheduled_reminders');
 }
 
-export async function insertScheduledReminders(executor, rows) {
-  if (rows.length === 0) return;
-  const { sql, params } = buildInsertStatement('scheduled_reminders', rows);
-  await executor.run(sql, params);
+export function insertScheduledReminders(executor, rows) {
+  return insertRows(executor, 'scheduled_reminders', rows);
 }
 
-export async function deleteScheduledReminders(executor, ids) {
-  await executor.run(`DELETE FROM scheduled_reminders WHERE id IN (${ids.map(() => '?')})`, ids);
+export function deleteScheduledReminders(executor, ids) {
+  return deleteRows(executor, 'scheduled_reminders', ids);
 }
 
 export async function upsertSnooze(executor, { entryId, dueOn, fireAt }) {

@@ -1,4 +1,4 @@
-import { buildSelectList } from './rows';
+import { buildSelectList, IN_ID_LIST } from './rows';
 
 export const REPAYMENT_COLUMNS = buildSelectList('repayments', [
   'id',
@@ -26,5 +26,14 @@ export function selectRepayments(executor, entryId) {
     `SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE entry_id = ? AND deleted_at IS NULL
      ORDER BY ${PAYMENT_ORDER}`,
     [entryId],
+  );
+}
+
+/** Returns the live repayments of the entries in `entryIds`, in payment order. */
+export function selectRepaymentsOfEntries(executor, entryIds) {
+  return executor.getAll(
+    `SELECT ${REPAYMENT_COLUMNS} FROM repayments WHERE entry_id ${IN_ID_LIST} AND deleted_at IS NULL
+     ORDER BY ${PAYMENT_ORDER}`,
+    [JSON.stringify(entryIds)],
   );
 }

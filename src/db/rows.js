@@ -1,6 +1,13 @@
+import { splitIntoBatches } from '../domain/collections';
 import { getChangedFieldTimestamps } from '../domain/fieldTimestamps';
 
 // Table and property names in this module come from the code; values are always bound parameters.
+
+// SQLite binds at most 32,766 parameters, and no table has more than 30 columns.
+const ROWS_PER_STATEMENT = 500;
+
+/** Matches any id of a JSON array, which is bound as one parameter whatever its length. */
+export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
 
 function toColumnName(property) {
   return property.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -11,19 +18,44 @@ export function buildSelectList(table, properties) {
   return properties.map((property) => `${table}.${toColumnName(property)} AS ${property}`).join(', ');
 }
 
-/** Builds one INSERT for `rows`, which must all have the properties of the first. */
-export function buildInsertStatement(table, rows) {
-  const properties = Object.keys(rows[0]);
+/** Returns the `columns` of `rows` and their VALUES clause. A property that a row lacks is NULL in that row. */
+function buildValuesClause(rows) {
+  const properties = Object.keys(Object.assign({}, ...rows));
   const placeholders = `(${properties.map(() => '?')})`;
   return {
-    sql: `INSERT INTO ${table} (${properties.map(toColumnName)}) VALUES ${rows.map(() => placeholders)}`,
-    params: rows.flatMap((row) => properties.map((property) => row[property])),
+    columns: properties.map(toColumnName),
+    sql: `VALUES ${rows.map(() => placeholders)}`,
+    params: rows.flatMap((row) => properties.map((property) => row[property] ?? null)),
   };
 }
 
-export async function insertRow(executor, table, values) {
-  const { sql, params } = buildInsertStatement(table, [values]);
-  await executor.run(sql, params);
+export function buildInsertStatement(table, rows) {
+  const { columns, sql, params } = buildValuesClause(rows);
+  return { sql: `INSERT INTO ${table} (${columns}) ${sql}`, params };
+}
+
+/** Inserts `rows` in order, with few statements: on a phone, each is a call into native code. */
+export async function insertRows(executor, table, rows) {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    const { sql, params } = buildInsertStatement(table, batch);
+    await executor.run(sql, params);
+  }
+}
+
+/** Writes each of `rows` to the stored row with its `id`. They must all have the same properties. */
+export async function updateRows(executor, table, rows) {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    const { columns, sql, params } = buildValuesClause(batch);
+    const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = source.${column}`);
+    await executor.run(
+      `WITH source (${columns}) AS (${sql}) UPDATE ${table} SET ${assignments} FROM source WHERE ${table}.id = source.id`,
+      params,
+    );
+  }
+}
+
+export function deleteRows(executor, table, ids) {
+  return executor.run(`DELETE FROM ${table} WHERE id ${IN_ID_LIST}`, [JSON.stringify(ids)]);
 }
 
 export async function updateRow(executor, table, id, values) {
@@ -34,7 +66,7 @@ export async function updateRow(executor, table, id, values) {
 /** Inserts a record into a synced table and returns its id, which is random unless `values` has one. */
 export async function insertRecord(transaction, table, values) {
   const id = values.id ?? transaction.createId();
-  await insertRow(transaction, table, { createdAt: transaction.now, updatedAt: transaction.now, ...values, id });
+  await insertRows(transaction, table, [{ createdAt: transaction.now, updatedAt: transaction.now, ...values, id }]);
   transaction.markChanged();
   return id;
 }

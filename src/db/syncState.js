@@ -1,6 +1,6 @@
 import { RECORD_SCHEMA_VERSION } from '../domain/sync/records';
 import { TABLES_BY_RECORD_TYPE } from './records';
-import { buildSelectList, updateRow } from './rows';
+import { buildSelectList, updateRow, updateRows } from './rows';
 
 const SYNC_STATE_ROW_ID = 1;
 
@@ -22,11 +22,8 @@ export function selectContentHashPage(executor, type, { afterId, limit }) {
 
 /** `hashesById` is a map from record id to content hash. */
 export function updateContentHashes(executor, type, hashesById) {
-  const table = TABLES_BY_RECORD_TYPE[type];
-  return executor.run(
-    `UPDATE ${table} SET content_hash = hashes.value FROM json_each(?) AS hashes WHERE ${table}.id = hashes.key`,
-    [JSON.stringify(Object.fromEntries(hashesById))],
-  );
+  const rows = Array.from(hashesById, ([id, contentHash]) => ({ id, contentHash }));
+  return updateRows(executor, TABLES_BY_RECORD_TYPE[type], rows);
 }
 
 /** Returns up to `limit` rows of `{ id, localPath, deletedAt }` in id order that follow `afterId`. */

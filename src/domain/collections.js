@@ -8,3 +8,9 @@ export function groupByKey(values, getKey) {
   }
   return groups;
 }
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}

@@ -37,13 +37,13 @@ export function addRunningBalances(entry, repayments) {
   });
 }
 
-/** Returns the distinct `{ preset, amountMinor }` shortcuts for the next repayment: `all`, `half` and `previous`. */
+/** Returns the distinct `{ preset, amountMinor }` shortcuts for the next repayment: `all`, `previous` and `half`. */
 export function getRepaymentPresets({ remainingMinor, repayments }) {
   const previousPayment = repayments.filter(({ kind }) => kind === 'payment').at(-1);
   const candidates = [
     { preset: 'all', amountMinor: remainingMinor },
-    { preset: 'half', amountMinor: Math.floor(remainingMinor / 2) },
     { preset: 'previous', amountMinor: previousPayment?.amountMinor ?? 0 },
+    { preset: 'half', amountMinor: Math.floor(remainingMinor / 2) },
   ];
   const isFirstOfAmount = (candidate) =>
     candidates.find(({ amountMinor }) => amountMinor === candidate.amountMinor) === candidate;

@@ -5,6 +5,10 @@ const DIRECTORIES = [PHOTOS_DIRECTORY, EXPORTS_DIRECTORY];
 // A separator, a control character, a percent escape that a URI would decode into one, or a name that is only dots.
 const UNSAFE_NAME_PATTERN = /[/\\\u0000-\u001f]|%(2e|2f|5c|00)|^[.\s]*$/i;
 
+export function getPhotoPath(attachmentId) {
+  return `${PHOTOS_DIRECTORY}/${attachmentId}.jpg`;
+}
+
 /** Throws unless `directory` is one of the two directories that the `files` adapter manages. */
 export function assertManagedDirectory(directory) {
   if (!DIRECTORIES.includes(directory)) {

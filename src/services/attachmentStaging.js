@@ -1,7 +1,6 @@
 import { hasAttachmentRow } from '../db/attachmentLookup';
 import { AppError } from '../domain/errors';
-import { PHOTOS_DIRECTORY } from '../domain/filePaths';
-import { getPhotoPath } from '../domain/sync/records';
+import { getPhotoPath, PHOTOS_DIRECTORY } from '../domain/filePaths';
 
 // A picked image is staged: its file has its final path before its row exists. An empty marker file is written first
 // and removed last, and only marked files are ever cleaned up. Sync and restore write no markers, so their files are

@@ -3,11 +3,11 @@ import { getRepaymentPresets } from '../../src/domain/entries';
 import { getChangedFieldTimestamps } from '../../src/domain/fieldTimestamps';
 import { normalizeSearchText } from '../../src/domain/text';
 
-test('offers all, half and the previous amount for a repayment', () => {
+test('offers all, the previous amount and half for a repayment', () => {
   expect(getRepaymentPresets({ remainingMinor: 1001, repayments: [{ kind: 'payment', amountMinor: 200 }] })).toEqual([
     { preset: 'all', amountMinor: 1001 },
-    { preset: 'half', amountMinor: 500 },
     { preset: 'previous', amountMinor: 200 },
+    { preset: 'half', amountMinor: 500 },
   ]);
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { selectRecordsById, TABLES_BY_RECORD_TYPE } from '../../src/db/records';
-import { getPhotoPath, RECORD_TYPES } from '../../src/domain/sync/records';
+import { getPhotoPath } from '../../src/domain/filePaths';
+import { RECORD_TYPES } from '../../src/domain/sync/records';
 import { getPhotoFileId } from '../../src/domain/sync/syncFiles';
 import { getUnmatchedRepayments } from '../../src/services/sync/unmatchedRepayments';
 import { getAllEntries } from './userOperations';

@@ -1,5 +1,6 @@
 import { MUTABLE_FIELDS } from '../fieldTimestamps';
-import { PHOTOS_DIRECTORY } from '../filePaths';
+
+export { getPhotoPath } from '../filePaths';
 
 // A record is the form in which sync and backup exchange one row; docs/sync.md specifies it.
 
@@ -22,8 +23,12 @@ export const FIELDS_BY_RECORD_TYPE = {
 /** Parents precede their children. */
 export const RECORD_TYPES = Object.keys(FIELDS_BY_RECORD_TYPE);
 
+const CONTENT_PROPERTIES_BY_TYPE = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, Object.values(FIELDS_BY_RECORD_TYPE[type]).flat()]),
+);
+
 export function getContentProperties(type) {
-  return Object.values(FIELDS_BY_RECORD_TYPE[type]).flat();
+  return CONTENT_PROPERTIES_BY_TYPE[type];
 }
 
 export function pickProperties(object, properties) {
@@ -48,8 +53,4 @@ export function toTombstone(record, deletedAt) {
     deletedAt,
     fieldUpdatedAt: pickProperties(record.fieldUpdatedAt, retainedFields),
   };
-}
-
-export function getPhotoPath(attachmentId) {
-  return `${PHOTOS_DIRECTORY}/${attachmentId}.jpg`;
 }

@@ -6,8 +6,8 @@ import {
   getPageName,
   MANIFEST_NAME,
 } from '../../domain/backup/format';
-import { PHOTOS_DIRECTORY } from '../../domain/filePaths';
-import { getPhotoPath, RECORD_TYPES } from '../../domain/sync/records';
+import { getPhotoPath, PHOTOS_DIRECTORY } from '../../domain/filePaths';
+import { RECORD_TYPES } from '../../domain/sync/records';
 import { listZipEntries, readZipEntry } from './zipReader';
 
 /**

@@ -8,8 +8,8 @@ import {
   RECORDS_PER_PAGE,
   toBackupError,
 } from '../../domain/backup/format';
-import { EXPORTS_DIRECTORY } from '../../domain/filePaths';
-import { getPhotoPath, RECORD_TYPES } from '../../domain/sync/records';
+import { EXPORTS_DIRECTORY, getPhotoPath } from '../../domain/filePaths';
+import { RECORD_TYPES } from '../../domain/sync/records';
 import { i18n } from '../../locales/i18n';
 import { clearExportFiles } from '../exportFiles';
 import { getToday } from '../today';
@@ -93,6 +93,6 @@ export async function shareBackup({ sharing }, backup) {
   try {
     await sharing.shareFile(backup.path, { mimeType: 'application/zip', uti: 'public.zip-archive', title });
   } catch (error) {
-    throw toBackupError('backupNotShared', error);
+    throw toBackupError('shareSheetFailed', error);
   }
 }

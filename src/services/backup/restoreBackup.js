@@ -1,7 +1,6 @@
 import { mergeRecords } from '../../db/recordMerge';
 import { assertWithinBackupLimits, toBackupError } from '../../domain/backup/format';
-import { EXPORTS_DIRECTORY } from '../../domain/filePaths';
-import { getPhotoPath } from '../../domain/sync/records';
+import { EXPORTS_DIRECTORY, getPhotoPath } from '../../domain/filePaths';
 import { runWriteTransaction } from '../writeTransaction';
 import { openBackupArchive } from './backupArchive';
 import { createDeletedRecordList } from './deletedRecordList';

@@ -1,14 +1,14 @@
-import { selectRepaymentsOfEntries } from '../../db/documents';
-import { addRunningBalances } from '../../domain/entries';
+import { selectRepaymentsOfEntries } from '../../db/repayments';
+import { groupByKey } from '../../domain/collections';
+import { addRunningBalances, getMatchingRepayments } from '../../domain/entries';
 
 /** Returns `entries`, each with its `repayments` in payment order. It runs one query, whatever the entry count. */
 export async function attachRepayments(executor, entries) {
-  const repaymentsByEntryId = new Map(entries.map((entry) => [entry.id, []]));
-  for (const repayment of await selectRepaymentsOfEntries(executor, [...repaymentsByEntryId.keys()])) {
-    repaymentsByEntryId.get(repayment.entryId).push(repayment);
-  }
-  return entries.map((entry) => ({
-    ...entry,
-    repayments: addRunningBalances(entry, repaymentsByEntryId.get(entry.id)),
-  }));
+  const entryIds = entries.map((entry) => entry.id);
+  const repayments = await selectRepaymentsOfEntries(executor, entryIds);
+  const repaymentsByEntryId = groupByKey(repayments, (repayment) => repayment.entryId);
+  return entries.map((entry) => {
+    const matchingRepayments = getMatchingRepayments(entry, repaymentsByEntryId.get(entry.id) ?? []);
+    return { ...entry, repayments: addRunningBalances(entry, matchingRepayments) };
+  });
 }

@@ -1,12 +1,6 @@
 const MAX_CONCURRENT_TRANSFER_COUNT = 4;
 const ROWS_PER_PAGE = 1000;
 
-export function splitIntoBatches(items, batchSize) {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
-    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
-  );
-}
-
 /**
  * Runs `task` on each of `items`, a few at a time. After a failure it starts no more, and rejects only when the tasks
  * in progress have settled, so that none outlives its sync run.

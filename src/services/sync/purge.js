@@ -1,7 +1,8 @@
-import { deleteOrphanedAttachments, deleteRows, eraseRowContent, selectExpiredIds } from '../../db/purge';
+import { deleteExpiredRows, deleteOrphanedAttachments, eraseRowContent, selectExpiredIds } from '../../db/purge';
 import { selectSettings } from '../../db/settings';
 import { selectSyncState } from '../../db/syncState';
-import { getPhotoPath, RECORD_TYPES } from '../../domain/sync/records';
+import { getPhotoPath } from '../../domain/filePaths';
+import { RECORD_TYPES } from '../../domain/sync/records';
 
 const RETENTION_MS = 30 * 86_400_000;
 const ROWS_PER_TRANSACTION = 100;
@@ -16,7 +17,7 @@ async function purgeBatch(executor, { files }, type, cutoff) {
 
   // Files go before their rows, so that after a failure the next purge still finds them.
   if (type === 'attachment') await Promise.all(ids.map((id) => files.removeFile(getPhotoPath(id))));
-  await (keepsTombstones ? eraseRowContent : deleteRows)(executor, type, ids);
+  await (keepsTombstones ? eraseRowContent : deleteExpiredRows)(executor, type, ids);
   return ids.length;
 }
 

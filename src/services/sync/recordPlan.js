@@ -1,7 +1,8 @@
 import { selectRecordsById } from '../../db/records';
 import { selectContentHashPage, selectUnreadableFiles, updateContentHashes } from '../../db/syncState';
+import { splitIntoBatches } from '../../domain/collections';
 import { encodeRecord, getContentHash, getRecordFileId, parseRecordFileId } from '../../domain/sync/syncFiles';
-import { readAllPages, splitIntoBatches } from './batching';
+import { readAllPages } from './batching';
 
 const RECORDS_PER_HASH_TRANSACTION = 100;
 

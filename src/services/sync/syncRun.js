@@ -1,7 +1,7 @@
 import { selectSettings } from '../../db/settings';
 import { selectSyncState, updateSyncState } from '../../db/syncState';
+import { splitIntoBatches } from '../../domain/collections';
 import { AppError } from '../../domain/errors';
-import { splitIntoBatches } from './batching';
 import { planPhotoTransfers, syncPhotoBatch } from './photoSync';
 import { planRecordTransfers } from './recordPlan';
 import { syncRecordBatch } from './recordSync';
