@@ -17,11 +17,3 @@ export function insertDistinctPeople(executor, personId, otherPersonId) {
     otherPersonId,
   ]);
 }
-
-/** Returns `{ id, personId, createdAt }` for each live entry of a person. */
-export function selectEntryReferences(executor, personId) {
-  return executor.getAll(
-    'SELECT id, person_id AS personId, created_at AS createdAt FROM entries WHERE person_id = ? AND deleted_at IS NULL',
-    [personId],
-  );
-}

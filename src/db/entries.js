@@ -67,6 +67,23 @@ export function selectCompletedEntries(executor, { limit, ...filter }) {
   );
 }
 
+/** Returns summaries of a person's open money entries in creation order. */
+export function selectOpenMoneyEntries(executor, personId) {
+  return executor.getAll(
+    `SELECT ${ENTRY_SUMMARY_COLUMNS} FROM entries INDEXED BY entries_by_person
+     WHERE person_id = ? AND ${IS_OPEN} AND kind = 'money' ORDER BY created_at, rowid`,
+    [personId],
+  );
+}
+
+/** Returns `{ id, personId, createdAt }` for each live entry of a person. */
+export function selectEntryReferences(executor, personId) {
+  return executor.getAll(
+    'SELECT id, person_id AS personId, created_at AS createdAt FROM entries WHERE person_id = ? AND deleted_at IS NULL',
+    [personId],
+  );
+}
+
 export async function countOpenEntries(executor) {
   const row = await executor.getFirst(
     `SELECT COUNT(*) AS entryCount FROM entries INDEXED BY entries_open WHERE ${IS_OPEN}`,

@@ -7,6 +7,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a `YYYY-MM-DD` string, so string comparison orders dates. An instant is epoch milliseconds.
 
+export const DAY_MS = 86_400_000;
+
 /** Accepts the years 1000 to 2999, so that a date derived from `value`, such as a reminder's, has a four-digit year. */
 export function isCalendarDate(value) {
   return typeof value === 'string' && /^[12]\d{3}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));

@@ -1,3 +1,5 @@
+import { DAY_MS } from './calendarDates';
+
 const OPTIONS_BY_STYLE = {
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -19,7 +21,7 @@ function getUtcFormatter(locale, options) {
 }
 
 // Four months either side of today, a day and month are unambiguous even across New Year.
-const MAX_YEARLESS_DISTANCE_MS = 120 * 86_400_000;
+const MAX_YEARLESS_DISTANCE_MS = 120 * DAY_MS;
 
 /** Returns true when a reader of `date` needs its year. Without `today`, as in a document, they always do. */
 export function needsYear(date, today) {

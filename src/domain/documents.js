@@ -1,3 +1,5 @@
+import { truncateText } from './text';
+
 // Sizes are in points.
 const A4_PAGE = { width: 595, height: 842, margin: 42 };
 const LETTER_PAGE = { width: 612, height: 792, margin: 42 };
@@ -18,6 +20,6 @@ function getWords(text) {
 
 /** Returns a name such as `Lendkeep-Sam-2027-01-10.pdf`. Only the letters and digits of `subject` are kept. */
 export function buildExportFileName({ subject, date, extension }) {
-  const shortSubject = Array.from(getWords(subject).join(' ')).slice(0, MAX_FILE_SUBJECT_LENGTH).join('');
+  const shortSubject = truncateText(getWords(subject).join(' '), MAX_FILE_SUBJECT_LENGTH);
   return `${['Lendkeep', ...getWords(shortSubject), date].join('-')}.${extension}`;
 }

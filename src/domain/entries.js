@@ -9,6 +9,10 @@ export function hasCustomTitle({ kind, title }) {
   return kind === 'item' || title !== DEFAULT_MONEY_TITLE;
 }
 
+export function getDefaultReminderPlan(dueOn) {
+  return dueOn ? 'onDue' : 'none';
+}
+
 /** Returns the repayments that count toward `entry`. A sync merge can leave others, in a different currency. */
 export function getMatchingRepayments(entry, repayments) {
   return repayments.filter((repayment) => entry.kind === 'money' && repayment.currency === entry.currency);

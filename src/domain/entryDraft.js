@@ -1,5 +1,5 @@
 import { getPresetDueDate } from './dueDates';
-import { hasCustomTitle } from './entries';
+import { getDefaultReminderPlan, hasCustomTitle } from './entries';
 import { formatAmountInput, parseAmount } from './money';
 import { normalizeNumberText } from './numberSymbols';
 import {
@@ -51,7 +51,7 @@ export function createDraftFromEntry(entry, { settings, locale }) {
 }
 
 export function getDraftReminderPlan({ reminderPlan, dueOn }) {
-  return reminderPlan ?? (dueOn ? 'onDue' : 'none');
+  return reminderPlan ?? getDefaultReminderPlan(dueOn);
 }
 
 /** Returns the draft changes that set a Quick Add's due date. A past date moves `lentOn` back to it. */

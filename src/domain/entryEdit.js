@@ -1,11 +1,12 @@
 import { getPresetDueDate } from './dueDates';
+import { MUTABLE_FIELDS } from './fieldTimestamps';
 
 // An edit is what the user changed in the Entry Editor. `draftChanges` lie over the stored entry, so an untouched field
 // follows a change that syncs in while the editor is open. It is JSON-serializable.
 
 export const EMPTY_EDIT = { draftChanges: {}, addedAttachments: [], removedAttachmentIds: [] };
 
-const MONEY_FIELDS = ['kind', 'amountMinor', 'currency'];
+const MONEY_FIELDS = MUTABLE_FIELDS.entries.value;
 
 /** Returns the attachments that the entry would have if `edit` were saved. */
 export function getEditedAttachments(storedAttachments, { addedAttachments, removedAttachmentIds }) {

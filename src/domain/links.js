@@ -5,13 +5,13 @@ import { DUE_PRESETS, getPresetDueDate } from './dueDates';
 import { DIRECTIONS } from './entries';
 import { AppError } from './errors';
 import { formatAmountInput, parseAmount } from './money';
-import { countCodePoints, normalizeLine, normalizeSearchText } from './text';
+import { countCodePoints, normalizeLine, normalizeSearchText, truncateText } from './text';
 
 // docs/shortcuts.md is the reference for these links. The Swift and XML files that open the app build them too.
 
 const LINK_PATTERN = /^lendkeep:\/*([^?#]*)(?:\?([^#]*))?/i;
 const MAX_LINK_LENGTH = 4096;
-const MAX_QUOTED_LENGTH = 40;
+const MAX_QUOTED_LENGTH = 41; // Includes the ellipsis.
 
 // A link means the same amount on every device, whatever its locale.
 const AMOUNT_LOCALE = 'en-US';
@@ -36,9 +36,7 @@ export function isAppLink(url) {
 
 /** `value` is quoted to the user, so it is shortened to one line that cannot pass for the app's own message. */
 function createLinkError(code, name, value, params = {}) {
-  const codePoints = Array.from(normalizeLine(value));
-  const quotedValue =
-    codePoints.slice(0, MAX_QUOTED_LENGTH).join('') + (codePoints.length > MAX_QUOTED_LENGTH ? '…' : '');
+  const quotedValue = truncateText(normalizeLine(value), MAX_QUOTED_LENGTH);
   return new AppError(`link ${name} "${quotedValue}" failed check ${code}`, {
     code,
     params: { name, value: quotedValue, ...params },

@@ -1,9 +1,7 @@
-import { getWallClock } from './calendarDates';
+import { DAY_MS, getWallClock } from './calendarDates';
 
 // A local timestamp is a wall-clock date and time, encoded as the epoch milliseconds of that reading in UTC. Every
 // day has the same length on this scale, so arithmetic and comparison need no Intl call, which is slow on Hermes.
-
-export const DAY_MS = 86_400_000;
 
 export function encodeLocalTimestamp({ date, time }) {
   return Date.parse(`${date}T${time}:00Z`);

@@ -1,4 +1,5 @@
-import { DAY_MS, decodeLocalTimestamp, encodeLocalTimestamp, getLocalTimestamp } from './localTimestamps';
+import { DAY_MS } from './calendarDates';
+import { decodeLocalTimestamp, encodeLocalTimestamp, getLocalTimestamp } from './localTimestamps';
 
 // iOS retains at most 64 pending notification requests.
 const MAX_SCHEDULED_COUNT = 60;

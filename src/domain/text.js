@@ -1,3 +1,4 @@
+const MAX_INLINE_LENGTH = 28;
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 // Direction controls and zero-width spaces. The joiners U+200C and U+200D stay: Persian and emoji need them.
 const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -48,15 +49,15 @@ export function findPersonByName(people, name) {
   return people.find((person) => normalizeSearchText(person.name) === normalizeSearchText(name));
 }
 
-const MAX_INLINE_LENGTH = 28;
+/** Shortens `text` to at most `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text, maxLength) {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
 
 /** Shortens a name or title that shares one line of UI text with an amount, so that the amount stays visible. */
 export function truncateInlineText(text) {
-  const codePoints = Array.from(text);
-  return codePoints.length > MAX_INLINE_LENGTH
-    ? `${codePoints
-        .slice(0, MAX_INLINE_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
+  return truncateText(text, MAX_INLINE_LENGTH);
 }

@@ -1,4 +1,4 @@
-import { hasAttachmentRow } from '../db/attachmentLookup';
+import { hasAttachmentRow } from '../db/attachments';
 import { AppError } from '../domain/errors';
 import { getPhotoPath, PHOTOS_DIRECTORY } from '../domain/filePaths';
 

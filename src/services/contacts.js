@@ -1,4 +1,4 @@
-import { selectPersonWithContactId } from '../db/personSummaries';
+import { selectPersonWithContactId } from '../db/people';
 import { AppError } from '../domain/errors';
 import { normalizeLine } from '../domain/text';
 

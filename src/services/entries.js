@@ -4,7 +4,7 @@ import { selectPeopleByName, updateLastUsedAt } from '../db/people';
 import { selectRepayments } from '../db/repayments';
 import { deleteRecord } from '../db/rows';
 import { selectSettings } from '../db/settings';
-import { getMatchingRepayments } from '../domain/entries';
+import { getDefaultReminderPlan, getMatchingRepayments } from '../domain/entries';
 import { AppError, throwFirstFieldError } from '../domain/errors';
 import { findPersonByName } from '../domain/text';
 import { getEntryEditErrors, getEntryErrors, normalizeEntryFields } from '../domain/validation';
@@ -33,7 +33,7 @@ async function addEntry(transaction, { person, addedAttachments = [], ...input }
   const fields = normalizeEntryFields({
     ...input,
     lentOn: input.lentOn ?? transaction.today,
-    reminderPlan: input.reminderPlan ?? (input.dueOn ? 'onDue' : 'none'),
+    reminderPlan: input.reminderPlan ?? getDefaultReminderPlan(input.dueOn),
     reminderTime: input.reminderTime ?? defaultReminderTime,
   });
   throwFirstFieldError('the new entry', getEntryErrors(fields, { today: transaction.today }));
@@ -113,8 +113,8 @@ export function updateEntry(
 export function setDueDate(appContext, entryId, dueOn) {
   return runWriteTransaction(appContext, async (transaction) => {
     const entry = await requireEntry(transaction, entryId);
-    const needsDefaultPlan = entry.dueOn === null && dueOn !== null && entry.reminderPlan === 'none';
-    const reminderPlan = needsDefaultPlan ? 'onDue' : entry.reminderPlan;
+    const needsDefaultPlan = entry.dueOn === null && entry.reminderPlan === 'none';
+    const reminderPlan = needsDefaultPlan ? getDefaultReminderPlan(dueOn) : entry.reminderPlan;
     await applyEntryChanges(transaction, entry, { dueOn, reminderPlan });
     return { dueOn: entry.dueOn, reminderPlan: entry.reminderPlan };
   });

@@ -1,3 +1,4 @@
+import { AppError } from '../domain/errors';
 import { EXPORTS_DIRECTORY } from '../domain/filePaths';
 
 /**
@@ -6,4 +7,19 @@ import { EXPORTS_DIRECTORY } from '../domain/filePaths';
  */
 export async function clearExportFiles({ files }) {
   for (const path of await files.listFiles(EXPORTS_DIRECTORY)) await files.removeFile(path);
+}
+
+/** Calls `writeFile` with a path in the exports directory, then opens the share sheet with that file. */
+export async function shareExportFile(appContext, { fileName, mimeType, uti, writeFile }) {
+  const path = `${EXPORTS_DIRECTORY}/${fileName}`;
+  try {
+    await writeFile(path);
+  } catch (cause) {
+    throw new AppError(`writing path ${path} failed`, { code: 'exportNotWritten', cause });
+  }
+  try {
+    await appContext.sharing.shareFile(path, { mimeType, uti, title: fileName });
+  } catch (cause) {
+    throw new AppError(`sharing path ${path} failed`, { code: 'shareSheetFailed', cause });
+  }
 }

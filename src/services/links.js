@@ -1,4 +1,4 @@
-import { selectPersonNames } from '../db/personNames';
+import { selectPeople } from '../db/people';
 import { findPeopleByName, parseLink } from '../domain/links';
 import { getSettings } from './settings';
 import { getToday } from './today';
@@ -8,6 +8,6 @@ export async function resolveLink(appContext, url) {
   const { defaultCurrency } = await getSettings(appContext);
   const link = parseLink(url, { today: getToday(appContext), defaultCurrency });
   if (!link.personName) return { ...link, matchingPeople: [] };
-  const people = await appContext.database.read(selectPersonNames);
+  const people = await appContext.database.read(selectPeople);
   return { ...link, matchingPeople: findPeopleByName(people, link.personName) };
 }

@@ -1,7 +1,12 @@
 import { countPersonEntries, selectCompletedEntries, selectOpenEntries } from '../db/entries';
-import { selectPerson } from '../db/people';
-import { selectRecentRepayments } from '../db/personEntries';
-import { countVisiblePeople, selectCompletedCounts, selectPeople, selectPersonWithName } from '../db/personSummaries';
+import {
+  countVisiblePeople,
+  selectCompletedCounts,
+  selectPeople,
+  selectPerson,
+  selectPersonWithName,
+} from '../db/people';
+import { selectRepaymentsOfEntries } from '../db/repayments';
 import { getBalanceHistories } from '../domain/balanceHistory';
 import { getWallClock } from '../domain/calendarDates';
 import { groupByKey } from '../domain/collections';
@@ -66,7 +71,8 @@ export async function getPersonDetail(appContext, personId) {
     if (!person) return null;
     const openEntries = await selectOpenEntries(executor, { personId });
     const completedEntries = await selectCompletedEntries(executor, { personId, limit: COMPLETED_ENTRY_LIMIT });
-    const repayments = await selectRecentRepayments(executor, personId, COMPLETED_ENTRY_LIMIT);
+    const entryIds = [...openEntries, ...completedEntries].map((entry) => entry.id);
+    const repayments = await selectRepaymentsOfEntries(executor, entryIds);
     return {
       person,
       openEntries,

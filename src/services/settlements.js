@@ -1,5 +1,5 @@
+import { selectOpenMoneyEntries } from '../db/entries';
 import { selectPerson } from '../db/people';
-import { selectOpenMoneyEntries } from '../db/personEntries';
 import { throwFirstFieldError } from '../domain/errors';
 import { summarizeOpenEntries } from '../domain/personSummary';
 import { allocateSettlement, getEntryPaidOn, getSettlementErrors, isAllocated } from '../domain/settlement';

@@ -1,8 +1,7 @@
 import { selectOpenEntries } from '../db/entries';
-import { selectPersonNames } from '../db/personNames';
+import { selectPeople } from '../db/people';
 import { selectSettings } from '../db/settings';
 import { addCalendarDays } from '../domain/calendarDates';
-import { formatAmount } from '../domain/money';
 import {
   buildShortcutSnapshot,
   buildWidgetSnapshot,
@@ -10,6 +9,7 @@ import {
   WIDGET_PRIVACY_MODES,
 } from '../domain/snapshots';
 import { i18n } from '../locales/i18n';
+import { formatSubject } from './entryText';
 import { getSettings } from './settings';
 import { getToday } from './today';
 
@@ -21,17 +21,14 @@ function fillPersonName(entry) {
 function readSnapshotData(appContext) {
   return appContext.database.read(async (executor) => ({
     openEntries: (await selectOpenEntries(executor)).map(fillPersonName),
-    people: await selectPersonNames(executor),
+    people: await selectPeople(executor),
     privacyMode: (await selectSettings(executor)).widgetPrivacy,
   }));
 }
 
 function buildLocalizedWidgetSnapshot(appContext, { openEntries, privacyMode }) {
   const { languageTag } = appContext.getLocale();
-  function describeSubject({ kind, remainingMinor, currency, quantity, title }) {
-    if (kind === 'money') return formatAmount(remainingMinor, currency, languageTag);
-    return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
-  }
+  const describeSubject = (entry) => formatSubject(entry, languageTag);
   const labels = i18n.t('widgets.labels', { returnObjects: true });
   return buildWidgetSnapshot(openEntries, { privacyMode, labels, describeSubject });
 }

@@ -7,6 +7,10 @@ export function subscribeToCommits(appContext, listener) {
   return () => appContext.commitListeners.delete(listener);
 }
 
+export function notifyCommitListeners(appContext) {
+  appContext.commitListeners.forEach((listener) => listener());
+}
+
 /**
  * The one write path. `task` receives the transaction: an executor with `now`, `today`, `createId` and `markChanged`.
  * If it throws or exceeds a free-tier limit, nothing is stored. Listeners run only if it called `markChanged`.
@@ -26,6 +30,6 @@ export async function runWriteTransaction(appContext, task, { isLimitExempt = fa
     };
     return isLimitExempt ? task(transaction) : enforceFreeTierLimits(transaction, () => task(transaction));
   });
-  if (hasChanges) appContext.commitListeners.forEach((listener) => listener());
+  if (hasChanges) notifyCommitListeners(appContext);
   return result;
 }

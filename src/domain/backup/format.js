@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { AppError } from '../errors';
 import { RECORD_TYPES } from '../sync/records';
-import { validateRecord } from '../sync/recordValidation';
+import { instantSchema, validateRecord } from '../sync/recordValidation';
 
 // docs/backup.md specifies the format and its limits.
 
@@ -18,7 +18,7 @@ const MAX_ARCHIVED_FILE_COUNT = 60_000;
 const pageCountSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_ARCHIVED_FILE_COUNT));
 const manifestSchema = v.object({
   formatVersion: v.literal(FORMAT_VERSION),
-  createdAt: v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9999, 0))),
+  createdAt: instantSchema,
   pageCounts: v.object(Object.fromEntries(RECORD_TYPES.map((type) => [type, pageCountSchema]))),
 });
 

@@ -6,6 +6,7 @@ import {
   MAX_QUANTITY,
   MAX_TITLE_LENGTH,
 } from '../../constants/limits';
+import { ATTACHMENT_KINDS } from '../attachments';
 import { isCalendarDate, isTimeOfDay } from '../calendarDates';
 import { isCurrencyCode } from '../currencies';
 import { DIRECTIONS, REMINDER_PLANS } from '../entries';
@@ -31,7 +32,7 @@ function createTextSchema(maxLength) {
 }
 
 const idSchema = v.pipe(v.string(), v.regex(new RegExp(`^${RECORD_ID_PATTERN}$`)));
-const instantSchema = createIntegerSchema(0, MAX_INSTANT);
+export const instantSchema = createIntegerSchema(0, MAX_INSTANT);
 const amountSchema = createIntegerSchema(1, MAX_AMOUNT_MINOR);
 const currencySchema = v.custom(isCurrencyCode);
 const dateSchema = v.custom(isCalendarDate);
@@ -88,7 +89,7 @@ const liveRecordSchema = v.variant('type', [
   }),
   createLiveSchema('attachment', {
     entryId: idSchema,
-    kind: v.picklist(['photo', 'receipt']),
+    kind: v.picklist(ATTACHMENT_KINDS),
     width: createIntegerSchema(0, MAX_PIXEL_COUNT),
     height: createIntegerSchema(0, MAX_PIXEL_COUNT),
   }),

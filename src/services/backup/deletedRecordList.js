@@ -27,7 +27,7 @@ export function createDeletedRecordList(executor) {
     if (record.type === 'person') personNamesById.set(sourceId, record.name);
     if (outcome === 'deleted') itemsByKey.set(key, { key, record, ...(await getItemDetails(record)) });
     // A person whom an added entry needs comes back without being chosen.
-    if (outcome === 'broughtBack') itemsByKey.delete(key);
+    if (outcome === 'recreated') itemsByKey.delete(key);
     if (outcome === 'deletedWithEntry') {
       itemsByKey.get(getRecordKey({ type: 'entry', id: record.entryId })).childCounts[record.type] += 1;
     }

@@ -8,7 +8,7 @@ import { createStepReporter } from './progress';
 import { createRestorePlanner } from './restorePlanner';
 
 const PICKED_FILE_PATH = `${EXPORTS_DIRECTORY}/restore.zip`;
-const INSERTING_OUTCOMES = ['added', 'broughtBack'];
+const INSERTING_OUTCOMES = ['added', 'recreated'];
 const WRITING_OUTCOMES = [...INSERTING_OUTCOMES, 'updated'];
 const LIVE_OUTCOMES = [...WRITING_OUTCOMES, 'unchanged'];
 

@@ -13,8 +13,8 @@ import { getRecordKey } from '../../domain/backup/selection';
 import { isTombstone, RECORD_TYPES } from '../../domain/sync/records';
 
 // A step is `{ outcome, record, sourceId }`: `record` is what the database should hold for the backup's record
-// `sourceId`. `outcome` is `added`, `updated`, `unchanged`, `broughtBack`, `deleted` (deleted here, and could be
-// brought back) or `deletedWithEntry`. Steps with the last two outcomes write nothing.
+// `sourceId`. `outcome` is `added`, `updated`, `unchanged`, `recreated`, `deleted` (deleted on this device and
+// not selected) or `deletedWithEntry`. Steps with the last two outcomes write nothing.
 
 async function indexRestoredCopies(executor) {
   const copiesByOriginalKey = new Map();
@@ -27,8 +27,8 @@ async function indexRestoredCopies(executor) {
   return copiesByOriginalKey;
 }
 
-/** Returns a copy of `record` under the first free derived id, and whether an earlier copy has been deleted. */
-async function createFreeCopy(executor, record) {
+/** Returns a copy of `record` under the first unused derived id, and whether an earlier copy has been deleted. */
+async function createCopyWithUnusedId(executor, record) {
   let copyId = deriveCopyId(record.id, record.entryId);
   let hasDeletedCopy = false;
   while ((await selectRecordsById(executor, record.type, [copyId])).size > 0) {
@@ -40,7 +40,7 @@ async function createFreeCopy(executor, record) {
 
 /**
  * Returns `planPage(type, records)`, which decides the steps for one page of a backup without writing. Pages must
- * come parents first. `selectedKeys` is the set of deleted records, by `getRecordKey`, that the user wants back.
+ * come parents first. `selectedKeys` is the set of deleted records, by `getRecordKey`, that the user selected.
  */
 export async function createRestorePlanner(executor, selectedKeys) {
   const copiesByOriginalKey = await indexRestoredCopies(executor);
@@ -49,11 +49,11 @@ export async function createRestorePlanner(executor, selectedKeys) {
   const divergentStepsByKey = new Map();
 
   async function planCopy(record, outcome) {
-    return { outcome, record: (await createFreeCopy(executor, record)).copy };
+    return { outcome, record: (await createCopyWithUnusedId(executor, record)).copy };
   }
 
   function planDeletedRecord(record) {
-    return selectedKeys.has(getRecordKey(record)) ? planCopy(record, 'broughtBack') : { outcome: 'deleted', record };
+    return selectedKeys.has(getRecordKey(record)) ? planCopy(record, 'recreated') : { outcome: 'deleted', record };
   }
 
   function findLiveVersion(record, storedRecords) {
@@ -86,10 +86,10 @@ export async function createRestorePlanner(executor, selectedKeys) {
     if (entryStep.outcome === 'deleted') return { outcome: 'deletedWithEntry', record: backupRecord };
 
     const record = { ...backupRecord, entryId: entryStep.record.id };
-    if (entryStep.outcome === 'broughtBack') return planCopy(record, 'broughtBack');
+    if (entryStep.outcome === 'recreated') return planCopy(record, 'recreated');
     const counterpart = findLiveVersion(record, storedRecords);
     if (counterpart) return planMerge(counterpart, record);
-    const { copy, hasDeletedCopy } = await createFreeCopy(executor, record);
+    const { copy, hasDeletedCopy } = await createCopyWithUnusedId(executor, record);
     const isDeleted = hasDeletedCopy || Boolean(storedRecords.get(record.id)?.deletedAt);
     return isDeleted ? planDeletedRecord(record) : { outcome: 'added', record: copy };
   }
@@ -103,7 +103,7 @@ export async function createRestorePlanner(executor, selectedKeys) {
     if (personStep.outcome !== 'deleted') {
       return [{ ...entryStep, record: reassignPerson(entry, personStep.record.id) }];
     }
-    const copyStep = { ...personStep, ...(await planCopy(personStep.record, 'broughtBack')) };
+    const copyStep = { ...personStep, ...(await planCopy(personStep.record, 'recreated')) };
     divergentStepsByKey.set(personKey, copyStep);
     return [copyStep, { ...entryStep, record: reassignPerson(entry, copyStep.record.id) }];
   }

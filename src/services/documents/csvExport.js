@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
-import { countExportRows, selectExportEntries, selectExportRepayments } from '../../db/documents';
+import { countExportRows, selectExportEntries, selectExportRepayments } from '../../db/csvExport';
 import { buildExportFileName } from '../../domain/documents';
 import { formatPlainAmount } from '../../domain/money';
+import { formatTitle } from '../entryText';
+import { shareExportFile } from '../exportFiles';
 import { getToday } from '../today';
-import { formatTitle } from './documentFormat';
-import { shareExportFile } from './shareExportFile';
 
 // Without a byte order mark, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -4,11 +4,6 @@ import { i18n } from '../../locales/i18n';
 import { getSettings } from '../settings';
 import { getToday } from '../today';
 
-/** Returns the title with its quantity, if that is above 1: "3 × Clamps". */
-export function formatTitle({ title, quantity }) {
-  return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
-}
-
 /** Joins `parts` as "a, b and c". Hermes lacks `Intl.ListFormat`. */
 export function formatList(parts) {
   if (parts.length < 2) return parts.join('');

@@ -2,10 +2,10 @@ import { countPersonEntries, selectCompletedEntries, selectOpenEntries } from '.
 import { buildExportFileName, getPageLayout } from '../../domain/documents';
 import { hasCustomTitle } from '../../domain/entries';
 import { AppError } from '../../domain/errors';
+import { shareExportFile } from '../exportFiles';
 import { requireEntry, requirePerson } from '../transactionSteps';
 import { attachRepayments } from './documentEntries';
 import { getDocumentFormat } from './documentFormat';
-import { shareExportFile } from './shareExportFile';
 import { buildStatementHtml } from './statementHtml';
 
 // The phone lays out the whole statement in one web view, in memory.

@@ -1,7 +1,7 @@
 import { getWallClock } from '../../domain/calendarDates';
 import { html } from '../../domain/html';
 import { i18n } from '../../locales/i18n';
-import { formatTitle } from './documentFormat';
+import { formatTitle } from '../entryText';
 
 // Moving a longer history to the next page in one piece would leave much of the current page blank.
 const MAX_UNBROKEN_REPAYMENT_COUNT = 10;

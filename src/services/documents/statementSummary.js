@@ -1,5 +1,6 @@
 import { DIRECTIONS } from '../../domain/entries';
 import { html } from '../../domain/html';
+import { isOpenBothWays } from '../../domain/personSummary';
 import { getGrossTotals, getNetBalances } from '../../domain/totals';
 import { i18n } from '../../locales/i18n';
 import { describeNetBalances, listTotals } from './totalsText';
@@ -37,7 +38,6 @@ export function renderSummary({ scope, openEntries }, format) {
     return lines.length > 0 && renderTotalCard(direction, lines, progress);
   });
   const balances = getNetBalances(totals);
-  const isOpenBothWays = balances.some(({ lentMinor, borrowedMinor }) => lentMinor > 0 && borrowedMinor > 0);
   return html`<div class="cards">${cards}</div>
-    ${isOpenBothWays && html`<p class="net">${describeNetBalances(balances, format)}</p>`}`;
+    ${balances.some(isOpenBothWays) && html`<p class="net">${describeNetBalances(balances, format)}</p>`}`;
 }

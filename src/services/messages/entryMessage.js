@@ -2,7 +2,7 @@ import { getDueGroup } from '../../domain/dueDates';
 import { hasCustomTitle } from '../../domain/entries';
 import { getItemPhrase, getPurposePhrase, removeOwnerPrefix } from '../../domain/messagePhrases';
 import { i18n } from '../../locales/i18n';
-import { formatTitle } from '../documents/documentFormat';
+import { formatTitle } from '../entryText';
 
 /** Returns the sum that the other person has paid toward `entry`. An offset is not a payment. */
 export function getReceivedMinor({ direction, repayments }) {

@@ -2,8 +2,9 @@ import { getDueGroup } from '../../domain/dueDates';
 import { DIRECTIONS } from '../../domain/entries';
 import { getGrossTotals, getNetBalances } from '../../domain/totals';
 import { i18n } from '../../locales/i18n';
-import { formatList, formatTitle } from '../documents/documentFormat';
+import { formatList } from '../documents/documentFormat';
 import { describeNetBalances, listTotals } from '../documents/totalsText';
+import { formatTitle } from '../entryText';
 import { describeMoney, formatDueDate, getReceivedMinor } from './entryMessage';
 
 const MAX_LIST_LINE_COUNT = 8;

@@ -1,6 +1,6 @@
 import { selectEntry, updateEntryFields } from '../../db/entries';
 import { deleteActionHistory, insertAppliedAction, upsertSnooze } from '../../db/reminders';
-import { DAY_MS } from '../../domain/localTimestamps';
+import { DAY_MS } from '../../domain/calendarDates';
 import { SNOOZE_DURATION_MS } from '../../domain/reminderSchedule';
 import { runWriteTransaction } from '../writeTransaction';
 

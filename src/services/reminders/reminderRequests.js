@@ -2,13 +2,8 @@ import { getWallClock } from '../../domain/calendarDates';
 import { formatDate } from '../../domain/dateFormats';
 import { hasCustomTitle } from '../../domain/entries';
 import { resolveLocalTimestamp } from '../../domain/localTimestamps';
-import { formatAmount } from '../../domain/money';
 import { i18n } from '../../locales/i18n';
-
-function formatSubject({ kind, title, quantity, remainingMinor, currency }, locale) {
-  if (kind === 'money') return formatAmount(remainingMinor, currency, locale);
-  return quantity > 1 ? i18n.t('entry.quantityTitle', { quantity, title }) : title;
-}
+import { formatSubject } from '../entryText';
 
 function getTiming({ isSnooze, dayOffset }) {
   if (isSnooze) return 'snoozed';

@@ -1,5 +1,5 @@
-import { insertDistinctPeople, selectDuplicatePeople, selectEntryReferences } from '../../db/duplicatePeople';
-import { countPersonEntries } from '../../db/entries';
+import { insertDistinctPeople, selectDuplicatePeople } from '../../db/duplicatePeople';
+import { countPersonEntries, selectEntryReferences } from '../../db/entries';
 import { selectPerson, updateLastUsedAt, updatePersonFields } from '../../db/people';
 import { deleteRecord, updateRecord } from '../../db/rows';
 import { AppError, throwFirstFieldError } from '../../domain/errors';

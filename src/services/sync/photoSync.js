@@ -1,7 +1,7 @@
 import { selectAttachmentFilePage } from '../../db/syncState';
 import { PHOTOS_DIRECTORY } from '../../domain/filePaths';
 import { getPhotoFileId } from '../../domain/sync/syncFiles';
-import { runWriteTransaction } from '../writeTransaction';
+import { notifyCommitListeners } from '../writeTransaction';
 import { forEachConcurrently, readAllPages } from './batching';
 
 // Removals come first because they free the space that uploads need.
@@ -51,7 +51,6 @@ export async function syncPhotoBatch(appContext, run, transfers) {
     await forEachConcurrently(transfers, transferPhoto);
   } finally {
     // No row changes, but a screen that shows a placeholder for the photo must reload.
-    if (hasNewPhotos)
-      await runWriteTransaction(appContext, ({ markChanged }) => markChanged(), { isLimitExempt: true });
+    if (hasNewPhotos) notifyCommitListeners(appContext);
   }
 }

@@ -1,10 +1,11 @@
 import { deleteExpiredRows, deleteOrphanedAttachments, eraseRowContent, selectExpiredIds } from '../../db/purge';
 import { selectSettings } from '../../db/settings';
 import { selectSyncState } from '../../db/syncState';
+import { DAY_MS } from '../../domain/calendarDates';
 import { getPhotoPath } from '../../domain/filePaths';
 import { RECORD_TYPES } from '../../domain/sync/records';
 
-const RETENTION_MS = 30 * 86_400_000;
+const RETENTION_MS = 30 * DAY_MS;
 const ROWS_PER_TRANSACTION = 100;
 
 /** Purges one batch of rows and returns their count. */

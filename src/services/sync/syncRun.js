@@ -19,7 +19,7 @@ const STATES_BY_ERROR_CODE = {
 };
 
 /** Throws if sync was turned off, or the store's account is not the one that this device first synced with. */
-async function assertMayTransfer({ database, syncStore }) {
+async function assertTransferAllowed({ database, syncStore }) {
   const { syncEnabled } = await database.read(selectSettings);
   if (!syncEnabled) throw new AppError('syncEnabled became false during the run', { code: 'syncTurnedOff' });
 
@@ -55,7 +55,7 @@ function createRun(syncStore, listing, onProgress) {
 async function runPhase(appContext, run, { name, batchSize, syncBatch }, transfers) {
   let completedCount = 0;
   for (const batch of splitIntoBatches(transfers, batchSize)) {
-    await assertMayTransfer(appContext);
+    await assertTransferAllowed(appContext);
     run.onProgress({ phase: name, completedCount, totalCount: transfers.length });
     await syncBatch(appContext, run, batch);
     completedCount += batch.length;
