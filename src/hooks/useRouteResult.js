@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
 // Route params must be serializable, so the callback that receives a route's result waits here.
@@ -21,7 +21,7 @@ export function useOpenRoute() {
 /** For a route that `openRoute` opens. `setResult(value)` sets the result that any way of closing then delivers. */
 export function useRouteResult() {
   const navigation = useNavigation();
-  const { name } = useRoute();
+  const { key, name } = useRoute();
   const resultRef = useRef(null);
 
   useEffect(
@@ -37,10 +37,12 @@ export function useRouteResult() {
     resultRef.current = result;
   }, []);
 
+  // The route may not be the top one: Android's date dialog stays open over a screen that a notification pushes.
   function closeWithResult(result) {
-    if (!navigation.isFocused()) return;
+    const state = navigation.getState();
+    if (!state.routes.some((route) => route.key === key)) return;
     setResult(result);
-    navigation.goBack();
+    navigation.dispatch({ ...StackActions.pop(), source: key, target: state.key });
   }
 
   return { setResult, closeWithResult };
