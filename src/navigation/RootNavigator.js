@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../components/useColors';
 import { MOTION_DURATION_MS } from '../constants/theme';
 import AppLifecycle from './AppLifecycle';
+import DoubleTapGuard from './DoubleTapGuard';
 import { DETAIL_ROUTES, MODAL_ROUTES, TASK_ROUTES } from './routes';
 import SnackbarLayout from './SnackbarLayout';
 import TabNavigator from './TabNavigator';
@@ -17,10 +18,23 @@ const MODAL_TRANSITION = {
   config: { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) },
 };
 
-// A sheet or dialog animates its own backdrop and panel from the route's progress.
+// Without an explicit `presentation`, a screen pushed over a sheet would become an iOS modal card.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: 'card',
+  animation: 'slide_from_right',
+  cardStyle: { flex: 1 },
+};
+
+// `animation: 'none'` would also turn off the iOS swipe back.
+const REDUCED_MOTION_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, animation: 'fade', gestureDirection: 'horizontal' };
+
+// A sheet or dialog animates its own backdrop and panel from the route's progress. Without an explicit
+// `gestureDirection`, the stack closes a route over the window's height but divides by its width to get the progress.
 const MODAL_OPTIONS = {
   presentation: 'transparentModal',
   gestureEnabled: false,
+  gestureDirection: 'vertical',
   cardOverlayEnabled: false,
   cardStyleInterpolator: () => ({}),
   transitionSpec: { open: MODAL_TRANSITION, close: MODAL_TRANSITION },
@@ -40,19 +54,21 @@ export default function RootNavigator() {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface, text: colors.foreground },
   };
-  const animation = isMotionReduced ? 'none' : 'default';
+  const screenOptions = isMotionReduced ? REDUCED_MOTION_SCREEN_OPTIONS : SCREEN_OPTIONS;
+  const modalOptions = { ...MODAL_OPTIONS, animation: isMotionReduced ? 'none' : 'default' };
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Group screenLayout={(props) => <SnackbarLayout {...props} />}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {renderScreens(DETAIL_ROUTES)}
         </Stack.Group>
         {renderScreens(TASK_ROUTES)}
-        <Stack.Group screenOptions={MODAL_OPTIONS}>{renderScreens(MODAL_ROUTES)}</Stack.Group>
+        <Stack.Group screenOptions={modalOptions}>{renderScreens(MODAL_ROUTES)}</Stack.Group>
       </Stack.Navigator>
       {isReady && <AppLifecycle />}
+      {isReady && <DoubleTapGuard />}
     </NavigationContainer>
   );
 }

@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Snackbar from '../components/Snackbar';
 import { useTabBarLayout } from '../components/useTabBarLayout';
 import { useSnackbarAction } from '../hooks/useSnackbarAction';
 import { hideSnackbar, useSnackbarStore } from '../store/snackbarStore';
+
+const GAP = 10;
 
 function SnackbarHost({ hasTabBar }) {
   const { t } = useTranslation();
@@ -19,10 +22,12 @@ function SnackbarHost({ hasTabBar }) {
     runAction(snackbar.undo);
   }
 
+  // A row can be completed while the search keyboard is open, which would otherwise cover Undo.
+  const bottom = hasTabBar ? bottomOffset + height + GAP : bottomOffset;
   return (
-    <View
-      className="absolute w-full max-w-[480px] self-center px-4"
-      style={{ bottom: hasTabBar ? bottomOffset + height + 10 : bottomOffset }}
+    <KeyboardStickyView
+      offset={{ opened: bottom - GAP }}
+      style={{ position: 'absolute', bottom, alignSelf: 'center', width: '100%', maxWidth: 480, paddingHorizontal: 16 }}
     >
       <Snackbar
         key={snackbar.message}
@@ -31,7 +36,7 @@ function SnackbarHost({ hasTabBar }) {
         actionLabel={snackbar.undo && t('snackbar.undo')}
         onAction={undoLastAction}
       />
-    </View>
+    </KeyboardStickyView>
   );
 }
 
