@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import { useCompactLayout } from './useCompactLayout';
 
 /**
  * A row of a `GroupCard`. With `onPress` it is a button with a chevron, which `trailing` replaces. `isSelected`, true
@@ -18,11 +19,12 @@ export default function ListRow({
   accessibilityLabel,
   onPress,
 }) {
+  const isCompact = useCompactLayout();
   const isRadio = isSelected !== undefined;
   const rowClass = 'min-h-[56px] flex-row items-center gap-3 border-t border-border py-2.5';
   const content = (
     <>
-      {icon && <IconTile isRound icon={icon} tone={tone} size={34} />}
+      {icon && !isCompact && <IconTile isRound icon={icon} tone={tone} size={34} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <AppText variant="label" color={tone === 'warning' ? 'warning' : 'foreground'}>

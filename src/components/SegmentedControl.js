@@ -1,8 +1,11 @@
 import { Pressable, View } from 'react-native';
 import AppText from './AppText';
+import { useCompactLayout } from './useCompactLayout';
 
 /** Selects one of `options`, each `{ value, label }`. `label` names the group for screen readers. */
 export default function SegmentedControl({ label, options, value, onChange, isDisabled = false, className = '' }) {
+  const isCompact = useCompactLayout();
+  const hasEqualWidths = options.length > 2 && !isCompact;
   return (
     <View
       role="radiogroup"
@@ -20,7 +23,7 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
             disabled={isDisabled}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-[38px] shrink grow items-center justify-center rounded-[11px] px-2 py-1 active:opacity-70 ${options.length > 2 ? 'basis-0' : ''} ${isSelected ? 'bg-primary' : ''}`}
+            className={`min-h-[38px] shrink grow items-center justify-center rounded-[11px] px-2 py-1 active:opacity-70 ${hasEqualWidths ? 'basis-0' : ''} ${isSelected ? 'bg-primary' : ''}`}
           >
             <AppText
               variant="chip"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCardAnimation } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
-import { Animated as NativeAnimated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated as NativeAnimated, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,8 @@ import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS } from '../constants/theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
 import IconButton from './IconButton';
+import SheetScrollView from './SheetScrollView';
+import { useAnnouncement } from './useAnnouncement';
 
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 900;
@@ -31,8 +33,8 @@ function useDragToClose(onClose) {
 }
 
 /**
- * The root of a sheet route. `children` scroll, and `footer` stays above the keyboard. With `hasOwnList`, the sheet
- * takes the full height and `children` provide the scrolling.
+ * The root of a sheet route. `subtitle` and `children` scroll, and `footer` stays above the keyboard. With
+ * `hasOwnList`, the sheet takes the full height and `children` provide the scrolling.
  */
 export default function Sheet({ title, subtitle, footer, hasOwnList = false, children }) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
   const { current } = useCardAnimation();
   const closeSheet = () => navigation.isFocused() && navigation.goBack();
   const { gesture, dragStyle } = useDragToClose(closeSheet);
+  useAnnouncement(title);
 
   const translateY = current.progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const heightStyle = { flexShrink: 1, flexGrow: hasOwnList ? 1 : 0 };
@@ -63,7 +66,7 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
               style={{ paddingBottom: insets.bottom + 12 }}
             >
               <GestureDetector gesture={gesture}>
-                <View collapsable={false} className="pb-1 pl-4 pr-1 pt-2">
+                <View collapsable={false} className={`pl-4 pr-1 pt-2 ${subtitle ? '' : 'pb-2'}`}>
                   <View className="mr-3 h-1 w-9 self-center rounded-full bg-border" />
                   <View className="flex-row items-center">
                     <AppText
@@ -77,23 +80,19 @@ export default function Sheet({ title, subtitle, footer, hasOwnList = false, chi
                     </AppText>
                     <IconButton isPlain icon="close" label={t('common.close')} onPress={closeSheet} />
                   </View>
-                  {subtitle && (
-                    <AppText variant="caption" color="foreground-muted" numberOfLines={3} className="-mt-1 pb-1 pr-3">
-                      {subtitle}
-                    </AppText>
-                  )}
                 </View>
               </GestureDetector>
               {hasOwnList ? (
                 children
               ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  bounces={false}
-                  contentContainerClassName="gap-3 px-4 py-1"
-                >
+                <SheetScrollView>
+                  {subtitle && (
+                    <AppText variant="caption" color="foreground-muted" numberOfLines={3}>
+                      {subtitle}
+                    </AppText>
+                  )}
                   {children}
-                </ScrollView>
+                </SheetScrollView>
               )}
               {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
             </View>
