@@ -60,7 +60,7 @@ test.each(['light', 'dark'])('resolves every colour class to its token in the %s
   colorScheme.set(theme);
 
   const colorClasses = listClassNames()
-    .map((className) => ({ className, token: className.replace(/^(active:)?(bg|border|text)-/, '') }))
+    .map((className) => ({ className, token: className.match(/(?:bg|border|text)-(.+)/)?.[1] }))
     .filter(({ token }) => token in COLORS[theme]);
 
   expect(colorClasses.map(({ className }) => Object.values(getPressedStyle(className)))).toEqual(
