@@ -30,9 +30,12 @@ const ENTRY_COLUMNS = `${ENTRY_SUMMARY_COLUMNS}, ${buildSelectList('entries', DE
 export const IS_OPEN = "entries.status = 'open' AND entries.deleted_at IS NULL";
 export const IS_COMPLETED = "entries.status = 'completed' AND entries.deleted_at IS NULL";
 
+// Each word adds a condition, and SQLite limits the depth of an expression.
+const MAX_SEARCH_WORD_COUNT = 20;
+
 /** Builds conditions that require `personId`, if given, and each word of `searchText` in the title, note or name. */
 function buildFilter({ searchText = '', personId = null }) {
-  const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
+  const words = normalizeSearchText(searchText).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORD_COUNT);
   const wordCondition = `AND (instr(entries.search_text, ?) > 0
     OR entries.person_id IN (SELECT id FROM people WHERE instr(people.search_text, ?) > 0))`;
   return {

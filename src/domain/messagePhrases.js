@@ -51,8 +51,10 @@ export function getItemPhrase(title) {
 
 /** Removes the words that name the owner from the title of an item: "Priya’s ladder" or "Her ladder" is "ladder". */
 export function removeOwnerPrefix(title, ownerName) {
-  const name = getGreetingName(ownerName).toLowerCase();
-  const prefix = [`${name}’s `, `${name}'s `].find((possessive) => title.toLowerCase().startsWith(possessive));
+  const name = getGreetingName(ownerName);
+  const prefix = [`${name}’s `, `${name}'s `].find((possessive) =>
+    title.toLowerCase().startsWith(possessive.toLowerCase()),
+  );
   return prefix ? title.slice(prefix.length) : title.replace(THIRD_PERSON_POSSESSIVE, '');
 }
 

@@ -57,6 +57,10 @@ test.each([
   expect(removeOwnerPrefix(title, 'Priya Rao')).toBe(expectedTitle);
 });
 
+test('removes the name of an owner whose lower case is longer', () => {
+  expect(removeOwnerPrefix('İpek’s ladder', 'İpek')).toBe('ladder');
+});
+
 test('adds a left-to-right mark only to lines whose first letter is right-to-left', () => {
   expect(forceLeftToRight('محمد, hello\n\n• אוהל\nHi محمد')).toBe('\u200eمحمد, hello\n\n\u200e• אוהל\nHi محمد');
 });

@@ -145,6 +145,12 @@ describe('queries', () => {
     expect(getTitles(await getHomeData(appContext, { searchText }))).toEqual(expected);
   });
 
+  test('searches for a pasted text of 2,000 words', async () => {
+    await createTestEntry(appContext, { title: 'Tent' });
+
+    expect(getTitles(await getHomeData(appContext, { searchText: 'tent '.repeat(2000) }))).toEqual(['Tent']);
+  });
+
   test('suggests an exact name before longer ones', async () => {
     for (const personName of ['Ann', 'Joanna', 'Annabel']) await createTestEntry(appContext, { personName });
 
