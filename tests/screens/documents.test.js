@@ -96,13 +96,13 @@ describe('Share Message', () => {
     appContext.sharing.setFailing(true);
     await pressControl('Share');
 
-    expect(screen.getByText('The share sheet didn’t open. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText('The share sheet didn’t open. Try again.')).toBeOnTheScreen();
   });
 
   test('says so when the entry is deleted meanwhile', async () => {
     await runAndSettle(() => deleteEntry(appContext, entry.id));
 
-    expect(screen.getByText('This entry is gone')).toBeOnTheScreen();
+    expect(screen.getByText('Entry not found')).toBeOnTheScreen();
   });
 });
 

@@ -136,5 +136,5 @@ test('shows a not-found state when the entry is deleted elsewhere', async () => 
 
   await runAndSettle(() => deleteEntry(appContext, entry.id));
 
-  expect(screen.getByText('This entry is gone')).toBeOnTheScreen();
+  expect(screen.getByText('Entry not found')).toBeOnTheScreen();
 });

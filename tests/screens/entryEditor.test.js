@@ -223,6 +223,6 @@ describe('a stored entry of 50.00 with 20.00 repaid', () => {
   test('says so when the entry is deleted while editing', async () => {
     await runAndSettle(() => deleteEntry(appContext, entry.id));
 
-    expect(screen.getByText('This entry is gone')).toBeOnTheScreen();
+    expect(screen.getByText('Entry not found')).toBeOnTheScreen();
   });
 });

@@ -32,6 +32,12 @@ describe('totals and filters', () => {
     expect(screen.getByLabelText('I owe 10.00 EUR, 1 item')).toBeOnTheScreen();
   });
 
+  test('leads with the item count in a direction that has no money', async () => {
+    await renderHome(LADDER);
+
+    expect(screen.getByLabelText('I owe 1 item')).toBeOnTheScreen();
+  });
+
   test('filters the rows and not the totals', async () => {
     await renderHome({}, LADDER);
 
@@ -57,6 +63,16 @@ describe('totals and filters', () => {
 
     expect(screen.queryAllByText(/50\.00|4,500/)).toEqual([]);
     expect(screen.queryAllByLabelText(/50\.00|4,500/)).toEqual([]);
+  });
+
+  test('offers Show amounts after the last entry is completed', async () => {
+    await renderHome(LADDER);
+    await pressControl('Hide amounts');
+
+    await longPressRow(/Ladder/);
+    await pressControl('Mark returned');
+
+    expect(screen.getByRole('button', { name: 'Show amounts' })).toBeOnTheScreen();
   });
 
   test('searches the notes of open entries', async () => {

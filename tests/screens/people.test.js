@@ -175,6 +175,6 @@ describe('Person Detail', () => {
 
     await runAndSettle(() => deletePerson(appContext, id));
 
-    expect(screen.getByText('This person is gone')).toBeOnTheScreen();
+    expect(screen.getByText('Person not found')).toBeOnTheScreen();
   });
 });

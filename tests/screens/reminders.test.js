@@ -35,7 +35,7 @@ describe('notifications', () => {
 
     await renderApp(appContext);
 
-    expect(getButton('Next reminder, None left')).toBeOnTheScreen();
+    expect(getButton('Next reminder, No more')).toBeOnTheScreen();
   });
 
   test('shows a snooze as the next reminder', async () => {

@@ -5,9 +5,8 @@ import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import { useCompactLayout } from '../../components/useCompactLayout';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ICONS_BY_ENTRY_KIND } from '../shared/EntryRow';
 import { useEntryText } from '../shared/useEntryText';
-
-const ICONS_BY_ENTRY_KIND = { money: 'cash-outline', item: 'cube-outline' };
 
 /** Returns the `icon`, `tone`, `title`, `amount`, `details` and `childDetails` of a preview's deleted record. */
 function useItemDescription(item, isRequired) {

@@ -39,7 +39,7 @@ function EntryDetailContent({ entry, navigation }) {
     label: t(entry.dueOn ? 'actions.moreTime' : 'actions.setDate'),
     onPress: actions.changeDueDate,
   };
-  const reopenTile = { icon: 'arrow-undo-outline', label: t('actions.reopen'), onPress: actions.reopen };
+  const reopenTile = { icon: 'arrow-undo-outline', label: t('actions.reopen'), onPress: actions.markOpen };
   const openEntryTile = entry.kind === 'money' ? settleTile : dueDateTile;
   const tiles = [
     messageTile,
@@ -50,7 +50,7 @@ function EntryDetailContent({ entry, navigation }) {
       isDisabled: pdf.isRunning,
       onPress: () => pdf.sharePdf({ entryId }),
     },
-    { icon: 'copy-outline', label: t('actions.duplicate'), onPress: actions.duplicate },
+    { icon: 'copy-outline', label: t('actions.duplicate'), onPress: actions.createDuplicate },
   ];
 
   const header = (

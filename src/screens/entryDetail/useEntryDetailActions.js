@@ -15,7 +15,7 @@ export function useEntryDetailActions(entry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDate } = useFormatters();
-  const { getSummary } = useEntryText();
+  const { getPersonName, getSummary } = useEntryText();
   const { pickOption, requestConfirmation } = useModals();
   const { runAction, error } = useAction();
   const { markCompleted, changeDueDate } = useEntryActions(runAction);
@@ -32,16 +32,24 @@ export function useEntryDetailActions(entry) {
       confirmLabel: t('entryDetail.deleteRepayment.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await runAction((appContext) => deleteRepayments(appContext, [repayment.id]));
+    if (!isConfirmed) return;
+    await runAction(async (appContext) => {
+      await deleteRepayments(appContext, [repayment.id]);
+      showSnackbar({ message: t('snackbar.repaymentDeleted') });
+    });
   }
 
-  function reopen() {
+  function markOpen() {
     const isFullyRepaid = entry.kind === 'money' && entry.remainingMinor <= 0;
     if (isFullyRepaid) return confirmDeleteRepayment(entry.repayments.at(-1), 'entryDetail.reopenRepaid');
-    return runAction((appContext) => reopenEntry(appContext, entry.id));
+    return runAction(async (appContext) => {
+      await reopenEntry(appContext, entry.id);
+      playSaveHaptic();
+      showSnackbar({ message: t('snackbar.reopened') });
+    });
   }
 
-  function duplicate() {
+  function createDuplicate() {
     return runAction(async (appContext) => {
       const result = await duplicateEntry(appContext, entry.id);
       playSaveHaptic();
@@ -76,7 +84,7 @@ export function useEntryDetailActions(entry) {
       title: t('common.moreActions'),
       subtitle: entry.status === 'open' ? getSummary(entry) : undefined,
       options: [
-        { value: 'person', icon: 'person-outline', label: t('entryDetail.openPerson', { name: entry.personName }) },
+        { value: 'person', icon: 'person-outline', label: t('entryDetail.openPerson', { name: getPersonName(entry) }) },
         { value: 'delete', icon: 'trash-outline', label: t('entryDetail.deleteEntry.action'), isDestructive: true },
       ],
     });
@@ -89,8 +97,8 @@ export function useEntryDetailActions(entry) {
     markCompleted: () => markCompleted(entry),
     changeDueDate: () => changeDueDate(entry),
     confirmDeleteRepayment,
-    reopen,
-    duplicate,
+    markOpen,
+    createDuplicate,
     showMenu,
   };
 }

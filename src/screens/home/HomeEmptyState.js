@@ -21,12 +21,7 @@ export default function HomeEmptyState() {
       <Button icon="add" label={t('common.add')} onPress={() => navigation.navigate('QuickAdd')} className="mb-2" />
       {people?.length === 0 && (
         <>
-          <Button
-            isSmall
-            variant="plain"
-            label={t('home.turnOnSync')}
-            onPress={() => navigation.navigate('CloudSync')}
-          />
+          <Button isSmall variant="plain" label={t('sync.turnOn')} onPress={() => navigation.navigate('CloudSync')} />
           <Button
             isSmall
             variant="plain"

@@ -14,19 +14,20 @@ export default function HomeHeader({ hasEntries, isAmountHidden, searchText, onC
   return (
     <>
       <TabHeader caption={formatDate(today, 'full')} title={t('common.appName')}>
+        {/* People and Completed hide their amounts too, so the way back stays even when nothing is open. */}
+        {(hasEntries || isAmountHidden) && (
+          <IconButton
+            icon={isAmountHidden ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isAmountHidden ? 'home.showAmounts' : 'home.hideAmounts')}
+            onPress={() => usePreferencesStore.setState({ areAmountsHidden: !isAmountHidden })}
+          />
+        )}
         {hasEntries && (
-          <>
-            <IconButton
-              icon={isAmountHidden ? 'eye-off-outline' : 'eye-outline'}
-              label={t(isAmountHidden ? 'home.showAmounts' : 'home.hideAmounts')}
-              onPress={() => usePreferencesStore.setState({ areAmountsHidden: !isAmountHidden })}
-            />
-            <IconButton
-              icon={isSearching ? 'close' : 'search-outline'}
-              label={t(isSearching ? 'home.closeSearch' : 'home.search')}
-              onPress={() => onChangeSearchText(isSearching ? null : '')}
-            />
-          </>
+          <IconButton
+            icon={isSearching ? 'close' : 'search-outline'}
+            label={t(isSearching ? 'home.closeSearch' : 'home.search')}
+            onPress={() => onChangeSearchText(isSearching ? null : '')}
+          />
         )}
       </TabHeader>
       {hasEntries && isSearching && (

@@ -12,13 +12,13 @@ import { getHomeData } from '../../services/entryQueries';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import NoResultsState from '../shared/NoResultsState';
 import QueryState from '../shared/QueryState';
+import { useResettableState } from '../shared/useResettableState';
 import SyncStatusLine from '../sync/SyncStatusLine';
 import HomeEmptyState from './HomeEmptyState';
 import HomeHeader from './HomeHeader';
 import OpenEntryList from './OpenEntryList';
 import { RowMotionContext, useRowMotion } from './rowMotion';
 import TotalsCard from './TotalsCard';
-import { useHomeFilters } from './useHomeFilters';
 
 const FILTERS = ['all', 'lent', 'borrowed'];
 
@@ -28,7 +28,9 @@ export default function HomeScreen({ navigation, route }) {
   const { clearance } = useTabBarLayout();
   const listRef = useRef(null);
   const { isRowMotionActive, startRowMotion } = useRowMotion(listRef);
-  const { direction, searchText, updateFilters } = useHomeFilters(route.params);
+  const [direction, setDirection] = useResettableState('all', route.params);
+  // `searchText` is null while the search input is closed.
+  const [searchText, setSearchText] = useResettableState(null, route.params);
   const isAmountHidden = usePreferencesStore((state) => state.areAmountsHidden);
   const query = useLedgerQuery(getHomeData, { searchText: searchText ?? '' }, { onRefresh: startRowMotion });
   const hasEntries = query.data?.openEntryCount > 0;
@@ -70,7 +72,7 @@ export default function HomeScreen({ navigation, route }) {
           label={t('home.filter.label')}
           options={FILTERS.map((value) => ({ value, label: t(`home.filter.${value}`) }))}
           value={direction}
-          onChange={(value) => updateFilters({ direction: value })}
+          onChange={setDirection}
         />
       </View>
     );
@@ -82,7 +84,7 @@ export default function HomeScreen({ navigation, route }) {
         hasEntries={hasEntries}
         isAmountHidden={isAmountHidden}
         searchText={searchText}
-        onChangeSearchText={(value) => updateFilters({ searchText: value })}
+        onChangeSearchText={setSearchText}
       />
       {hasEntries ? (
         <RowMotionContext value={isRowMotionActive}>

@@ -9,36 +9,44 @@ import { useLedgerStore } from '../../store/ledgerStore';
 
 // From this size, an amount no longer fits half of the card on the narrowest phone.
 const LONG_AMOUNT_MINOR = 100_000_000;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Returns the leading `number` and `unit` of a direction's `total`, and the `details` under them. */
+function useTotalText({ amounts, itemCount }, isAmountHidden) {
+  const { t } = useTranslation();
+  const { formatAmount, formatAmountNumber, formatInteger } = useFormatters();
+  const defaultCurrency = useLedgerStore((state) => state.settings.defaultCurrency);
+  if (amounts.length === 0 && itemCount > 0) {
+    return { number: formatInteger(itemCount), unit: t('home.itemUnit', { count: itemCount }), details: [] };
+  }
+
+  const [mainAmount = { amountMinor: 0, currency: defaultCurrency }, ...otherAmounts] = amounts;
+  const itemTexts = itemCount > 0 ? [t('entry.itemCount', { count: itemCount })] : [];
+  if (isAmountHidden) return { number: null, unit: mainAmount.currency, details: itemTexts };
+  return {
+    number: formatAmountNumber(mainAmount.amountMinor, mainAmount.currency),
+    unit: mainAmount.currency,
+    details: [...otherAmounts.map(({ amountMinor, currency }) => formatAmount(amountMinor, currency)), ...itemTexts],
+  };
+}
 
 function DirectionTotal({ direction, total, isAmountHidden, className }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAmountNumber } = useFormatters();
-  const defaultCurrency = useLedgerStore((state) => state.settings.defaultCurrency);
-  const [mainAmount = { amountMinor: 0, currency: defaultCurrency }, ...otherAmounts] = total.amounts;
-
-  const label = t(`home.total.${direction}`);
-  const number = isAmountHidden
-    ? t('entry.hiddenAmount')
-    : formatAmountNumber(mainAmount.amountMinor, mainAmount.currency);
-  const details = [
-    ...(isAmountHidden ? [] : otherAmounts.map(({ amountMinor, currency }) => formatAmount(amountMinor, currency))),
-    ...(total.itemCount > 0 ? [t('entry.itemCount', { count: total.itemCount })] : []),
-  ];
-  const spokenAmount = isAmountHidden ? t('entry.hiddenAmountLabel') : `${number} ${mainAmount.currency}`;
+  const { number, unit, details } = useTotalText(total, isAmountHidden);
+  const label = t(`balance.heading.${direction}`);
+  const spokenTotal = number === null ? t('entry.hiddenAmountLabel') : `${number} ${unit}`;
 
   return (
-    <View accessible aria-label={[`${label} ${spokenAmount}`, ...details].join(', ')} className={className}>
+    <View accessible aria-label={[`${label} ${spokenTotal}`, ...details].join(', ')} className={className}>
       <AppText variant="section" color={direction} className="mb-1">
         {label}
       </AppText>
-      <AmountText number={number} unit={mainAmount.currency} size={28} />
-      <View className="flex-row flex-wrap gap-x-2.5">
-        {details.map((detail) => (
-          <AppText key={detail} variant="caption" color="foreground-muted" className="max-w-full">
-            {detail}
-          </AppText>
-        ))}
-      </View>
+      <AmountText number={number ?? t('entry.hiddenAmount')} unit={unit} size={28} />
+      {details.length > 0 && (
+        <AppText variant="caption" color="foreground-muted">
+          {details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+        </AppText>
+      )}
     </View>
   );
 }

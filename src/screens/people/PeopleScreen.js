@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
@@ -16,6 +16,7 @@ import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { getPeopleList } from '../../services/personQueries';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import QueryState from '../shared/QueryState';
+import { useResettableState } from '../shared/useResettableState';
 import PersonRow from './PersonRow';
 
 function buildSection(labelKey, people) {
@@ -24,13 +25,6 @@ function buildSection(labelKey, people) {
 
 function buildListItems({ openPeople = [], settledPeople = [] } = {}) {
   return [...buildSection('people.open', openPeople), ...buildSection('people.allSquare', settledPeople)];
-}
-
-/** Holds the search text. A new `params` object, as a link sends, replaces what was typed. */
-function useSearchText(params) {
-  const [typed, setTyped] = useState(null);
-  const searchText = typed && typed.params === params ? typed.text : (params?.searchText ?? '');
-  return [searchText, (text) => setTyped({ params, text })];
 }
 
 function EmptyListState({ searchText, onAdd }) {
@@ -49,18 +43,18 @@ function EmptyListState({ searchText, onAdd }) {
       title={t('common.noResultsTitle')}
       message={t('people.noResults', { searchText: name })}
     >
-      <Button icon="add" label={t('people.addNamed', { name })} onPress={() => onAdd({ name })} />
+      <Button icon="add" label={t('entryForm.addPerson', { name })} onPress={() => onAdd({ name })} />
     </EmptyState>
   );
 }
 
-/** `route.params.searchText` prefills the search. */
+/** `route.params.searchText` prefills the search. A new `params` object, as a link sends, replaces typed text. */
 export default function PeopleScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
   const isAmountHidden = usePreferencesStore((state) => state.areAmountsHidden);
   const listRef = useRef(null);
-  const [searchText, setSearchText] = useSearchText(route.params);
+  const [searchText, setSearchText] = useResettableState(route.params?.searchText ?? '', route.params);
   const query = useLedgerQuery(getPeopleList, { searchText });
   const items = useMemo(() => buildListItems(query.data), [query.data]);
   const personCount = query.data?.personCount ?? 0;

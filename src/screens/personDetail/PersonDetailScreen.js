@@ -34,7 +34,7 @@ function PersonDetailContent({ detail, navigation }) {
   }
 
   const tiles = [
-    { icon: 'add', label: t('personDetail.newEntry'), onPress: openQuickAdd },
+    { icon: 'add', label: t('entryEditor.newTitle'), onPress: openQuickAdd },
     {
       icon: 'cash-outline',
       label: t('settleUp.title'),
@@ -67,7 +67,7 @@ function PersonDetailContent({ detail, navigation }) {
           title={t('personDetail.emptyTitle')}
           message={t('personDetail.emptyMessage')}
         >
-          <Button icon="add" label={t('personDetail.newEntry')} onPress={openQuickAdd} />
+          <Button icon="add" label={t('entryEditor.newTitle')} onPress={openQuickAdd} />
         </EmptyState>
       )}
     </View>

@@ -14,6 +14,7 @@ import { deleteRepayments, recordRepayment } from '../../services/repayments';
 import { showSnackbar } from '../../store/snackbarStore';
 import AmountField from '../shared/AmountField';
 import EntryNotFoundState from '../shared/EntryNotFoundState';
+import { getVisibleAmountError, isOverpayment } from '../shared/paymentAmountError';
 import PaymentDetailFields from '../shared/PaymentDetailFields';
 import QueryState from '../shared/QueryState';
 import { useEntryText } from '../shared/useEntryText';
@@ -24,16 +25,12 @@ import { useRepaymentForm } from './useRepaymentForm';
 function RepaymentForm({ entry, navigation }) {
   const { t } = useTranslation();
   const { formatAmount, formatError } = useFormatters();
-  const { getPersonName, getSummary } = useEntryText();
+  const { getSummary } = useEntryText();
   const { runAction, error: saveError } = useAction();
   const { fields, input, errors, latestPaidOn, hasChanges, updateFields, setAmount } = useRepaymentForm(entry);
   const disableGuard = useDiscardGuard(hasChanges);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSettled, setIsSettled] = useState(false);
-
-  // An overpayment shows at once. Other errors wait for Save, because "0" or "1," may be an amount half typed.
-  const isOverpayment = errors.amount?.code === 'amountExceedsRemaining';
-  const amountError = isOverpayment || hasSubmitted ? errors.amount : null;
 
   function saveRepayment() {
     setHasSubmitted(true);
@@ -44,7 +41,6 @@ function RepaymentForm({ entry, navigation }) {
       playSaveHaptic();
       showSnackbar({
         message: t(isCompleted ? 'snackbar.repaidInFull' : 'snackbar.repaid', {
-          name: getPersonName(entry),
           amount: formatAmount(input.amountMinor, entry.currency),
           remaining: formatAmount(savedEntry.remainingMinor, entry.currency),
         }),
@@ -70,7 +66,7 @@ function RepaymentForm({ entry, navigation }) {
       <InlineError message={formatError(saveError)} />
       <Button
         label={t(input.amountMinor === entry.remainingMinor ? 'repayment.saveAndComplete' : 'repayment.save')}
-        isDisabled={isOverpayment}
+        isDisabled={isOverpayment(errors.amount)}
         onPress={saveRepayment}
       />
     </>
@@ -82,7 +78,7 @@ function RepaymentForm({ entry, navigation }) {
         selectTextOnFocus
         value={fields.amountText}
         currency={entry.currency}
-        error={formatError(amountError)}
+        error={formatError(getVisibleAmountError(errors.amount, hasSubmitted))}
         onChangeText={(amountText) => updateFields({ amountText })}
       />
       <AmountPresetChips entry={entry} selectedMinor={input.amountMinor} onSelect={setAmount} />

@@ -24,6 +24,7 @@ export default function CloudSyncRow() {
             tone={tone === 'warning' ? 'warning' : 'primary'}
             title={t('sync.title')}
             subtitle={summary}
+            trailing={<View className="h-7 w-px bg-border" />}
             onPress={() => navigation.navigate('CloudSync')}
           />
         </View>

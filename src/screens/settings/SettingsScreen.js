@@ -59,7 +59,7 @@ export default function SettingsScreen({ navigation }) {
       <GroupCard>
         <CloudSyncRow />
         <ExportCsvRow />
-        <ListRow icon="archive-outline" title={t('settings.backup')} onPress={() => navigation.navigate('Backup')} />
+        <ListRow icon="archive-outline" title={t('backup.title')} onPress={() => navigation.navigate('Backup')} />
       </GroupCard>
 
       <SectionLabel label={t('settings.privacy')} />

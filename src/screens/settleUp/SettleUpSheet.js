@@ -7,6 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import { playSaveHaptic } from '../../components/haptics';
 import InlineError from '../../components/InlineError';
 import Sheet from '../../components/Sheet';
+import { truncateInlineText } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,6 +16,7 @@ import { deleteRepayments } from '../../services/repayments';
 import { getSettlementData, recordSettlement } from '../../services/settlements';
 import { showSnackbar } from '../../store/snackbarStore';
 import AmountField from '../shared/AmountField';
+import { getVisibleAmountError, isOverpayment } from '../shared/paymentAmountError';
 import PaymentDetailFields from '../shared/PaymentDetailFields';
 import PersonNotFoundState from '../shared/PersonNotFoundState';
 import QueryState from '../shared/QueryState';
@@ -52,10 +54,6 @@ function SettlementForm({ data, navigation }) {
   const { currency, direction, amountMinor, includesOffset } = settlement;
   const isOffsetOnly = includesOffset && amountMinor === 0 && !errors.amount;
 
-  // An overpayment shows at once. Other errors wait for Save, because "0" or "1," may be an amount half typed.
-  const isOverpayment = errors.amount?.code === 'amountExceedsRemaining';
-  const amountError = isOverpayment || hasSubmitted ? errors.amount : null;
-
   function saveSettlement() {
     setHasSubmitted(true);
     if (Object.keys(errors).length > 0) return;
@@ -83,14 +81,18 @@ function SettlementForm({ data, navigation }) {
       {!errors.amount && <OutcomeSentence form={form} />}
       <Button
         label={t(isOffsetOnly ? 'settleUp.saveOffset' : 'settleUp.save')}
-        isDisabled={isOverpayment}
+        isDisabled={isOverpayment(errors.amount)}
         isBusy={isRunning}
         onPress={saveSettlement}
       />
     </>
   );
   return (
-    <Sheet title={t('settleUp.title')} subtitle={`${getBalanceText(form.balance)} · ${person.name}`} footer={footer}>
+    <Sheet
+      title={t('settleUp.title')}
+      subtitle={`${truncateInlineText(person.name)} · ${getBalanceText(form.balance)}`}
+      footer={footer}
+    >
       <SettlementTermFields balances={balances} form={form} />
       {form.limits.payableMinor > 0 && (
         <View>
@@ -101,7 +103,7 @@ function SettlementForm({ data, navigation }) {
             selectTextOnFocus
             value={form.amountText}
             currency={currency}
-            error={formatError(amountError)}
+            error={formatError(getVisibleAmountError(errors.amount, hasSubmitted))}
             onChangeText={(amountText) => updateFields({ amountText })}
           />
         </View>

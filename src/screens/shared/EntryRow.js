@@ -10,7 +10,7 @@ import { hasCustomTitle } from '../../domain/entries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useEntryText } from './useEntryText';
 
-const ICONS_BY_KIND = { money: 'cash-outline', item: 'cube-outline' };
+export const ICONS_BY_ENTRY_KIND = { money: 'cash-outline', item: 'cube-outline' };
 
 // The left part of a line truncates down to its flex basis. Below that, the right part wraps, so an amount is never cut.
 const LINE_CLASS = 'flex-row flex-wrap items-center gap-x-2 gap-y-0.5';
@@ -59,13 +59,15 @@ export default function EntryRow({ entry, showsPerson = true, isAmountHidden = f
     >
       {isOpen && <View className={`absolute inset-y-0 left-0 w-[3px] ${TONES[entry.direction].fillClass}`} />}
       <View className="flex-row items-center gap-3">
-        {!isCompact && <IconTile icon={isOpen ? ICONS_BY_KIND[entry.kind] : 'checkmark'} tone={entry.direction} />}
+        {!isCompact && (
+          <IconTile icon={isOpen ? ICONS_BY_ENTRY_KIND[entry.kind] : 'checkmark'} tone={entry.direction} />
+        )}
         <View className="flex-1 gap-1">
           <View className={LINE_CLASS}>
             <AppText
               variant="rowTitle"
               numberOfLines={1}
-              className={`grow ${isCompact ? 'basis-full' : 'basis-[72px]'}`}
+              className={`grow text-left ${isCompact ? 'basis-full' : 'basis-[72px]'}`}
             >
               {heading}
             </AppText>

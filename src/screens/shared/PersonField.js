@@ -13,6 +13,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { getPersonSuggestions } from '../../services/personSearch';
 
+// After more suggestions than this, only the icon of the Contacts chip fits a phone's width.
+const MAX_SUGGESTIONS_BESIDE_LABEL = 3;
+
 /**
  * Selects the `person` of an entry draft from recent people, a search, a new name or the contacts. Text left in the
  * search input counts as the person, so Save needs no further tap. `children` share the input's line.
@@ -59,13 +62,18 @@ export default function PersonField({ label, person, error, onChange, children }
             onPress={() => selectPerson({ name: typedName })}
           />
         )}
-        <Chip icon="person-add-outline" label={t('entryForm.contacts')} onPress={selectContact} />
+        <Chip
+          icon="person-add-outline"
+          label={suggestions.length <= MAX_SUGGESTIONS_BESIDE_LABEL ? t('entryForm.contacts') : null}
+          accessibilityLabel={t('entryForm.contacts')}
+          onPress={selectContact}
+        />
       </ChipRow>
       <View className={`mt-1.5 gap-2 ${isCompact ? '' : 'flex-row'}`}>
         <TextField
           isLabelHidden
           label={t('entryForm.personSearch')}
-          placeholder={t(suggestions.length > 0 ? 'entryForm.personPlaceholder' : 'entryForm.firstPersonPlaceholder')}
+          placeholder={t(suggestions.length > 0 ? 'entryForm.personPlaceholder' : 'personEditor.namePlaceholder')}
           icon="search-outline"
           value={searchText}
           onChangeText={changeSearchText}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { playSaveHaptic } from '../../components/haptics';
 import { DUE_PRESETS, getExtendedDueDate } from '../../domain/dueDates';
+import { truncateInlineText } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useModals } from '../../hooks/useModals';
 import { completeEntry, reopenEntry, setDueDate, updateEntry } from '../../services/entries';
@@ -11,7 +12,7 @@ import { useEntryText } from './useEntryText';
 export function useEntryActions(runAction) {
   const { t } = useTranslation();
   const { today, formatDate } = useFormatters();
-  const { getPersonName, getSummary, getTitle } = useEntryText();
+  const { getSubject, getSummary } = useEntryText();
   const { pickDate, pickOption } = useModals();
 
   function markCompleted(entry) {
@@ -19,7 +20,7 @@ export function useEntryActions(runAction) {
       await completeEntry(appContext, entry.id);
       playSaveHaptic();
       showSnackbar({
-        message: t('snackbar.completed', { context: entry.kind, name: getPersonName(entry), title: getTitle(entry) }),
+        message: t('snackbar.completed', { context: entry.kind, subject: truncateInlineText(getSubject(entry)) }),
         undo: () => reopenEntry(appContext, entry.id),
       });
     });

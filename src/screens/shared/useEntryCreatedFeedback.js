@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { playSaveHaptic } from '../../components/haptics';
+import { truncateInlineText } from '../../domain/text';
 import { undoCreateEntry } from '../../services/entries';
 import { showSnackbar } from '../../store/snackbarStore';
 import { useEntryText } from './useEntryText';
@@ -10,9 +11,11 @@ export function useEntryCreatedFeedback() {
   const { getSubject } = useEntryText();
   return function showEntryCreated(result) {
     const { entry } = result;
+    const name = truncateInlineText(entry.personName);
+    const subject = truncateInlineText(getSubject(entry));
     playSaveHaptic();
     showSnackbar({
-      message: t('snackbar.added', { context: entry.direction, name: entry.personName, subject: getSubject(entry) }),
+      message: t('snackbar.added', { context: entry.direction, name, subject }),
       undo: (appContext) => undoCreateEntry(appContext, result),
     });
   };

@@ -8,6 +8,11 @@ import { useLedgerStore } from '../../store/ledgerStore';
 
 const TONES_BY_DUE_GROUP = { overdue: 'warning', today: 'primary', upcoming: 'neutral', undated: 'neutral' };
 
+function getCompletionKind({ kind, remainingMinor }) {
+  if (kind === 'item') return 'returned';
+  return remainingMinor > 0 ? 'settled' : 'paidBack';
+}
+
 /** Returns functions that describe an entry, so that rows, screens and snackbars word it alike. */
 export function useEntryText() {
   const { t } = useTranslation();
@@ -27,7 +32,7 @@ export function useEntryText() {
   function getStatus(entry, { isStandalone = false } = {}) {
     if (entry.status === 'completed') {
       const date = formatDate(getWallClock(entry.completedAt, timeZone).date);
-      return { label: t('entry.completedOn', { context: entry.kind, date }), tone: 'neutral' };
+      return { label: t('entry.completedOn', { context: getCompletionKind(entry), date }), tone: 'neutral' };
     }
     const label = entry.dueOn ? formatDueDate(entry.dueOn, { isStandalone }) : t('due.none');
     return { label, tone: TONES_BY_DUE_GROUP[getDueGroup(entry.dueOn, today)] };

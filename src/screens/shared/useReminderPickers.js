@@ -26,7 +26,7 @@ export function useReminderPickers() {
   }
 
   function pickReminderTime(value) {
-    return pickTime({ title: t('reminders.timePickerTitle'), value });
+    return pickTime({ title: t('settings.reminderTime'), value });
   }
 
   return { pickReminderPlan, pickReminderTime };

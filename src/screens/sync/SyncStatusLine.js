@@ -34,8 +34,7 @@ export default function SyncStatusLine() {
   const { t } = useTranslation();
   const { state, icon, tone, summary, progress } = useSyncStatus();
   const unmatchedCount = useLedgerQuery(getUnmatchedRepayments).data?.length ?? 0;
-  const needsAction = tone === 'warning';
-  const showsStatus = needsAction || state === 'waiting' || progress?.totalCount >= MIN_DISPLAYED_TRANSFER_COUNT;
+  const showsStatus = tone === 'warning' || state === 'waiting' || progress?.totalCount >= MIN_DISPLAYED_TRANSFER_COUNT;
   if (!showsStatus && unmatchedCount === 0) return null;
 
   return (
@@ -44,7 +43,7 @@ export default function SyncStatusLine() {
         <StatusLink
           icon={icon}
           tone={tone}
-          label={needsAction ? t('sync.homeLine', { status: summary }) : summary}
+          label={state === 'syncing' ? summary : t('sync.homeLine', { status: summary })}
           routeName="CloudSync"
         />
       )}

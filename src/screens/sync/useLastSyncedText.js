@@ -18,8 +18,8 @@ export function useLastSyncedText(lastSyncedAt) {
 
   useEffect(() => {
     if (lastSyncedAt === null) return undefined;
-    const timer = setInterval(() => setNow(clock.getNow()), REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const intervalId = setInterval(() => setNow(clock.getNow()), REFRESH_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, [clock, lastSyncedAt]);
 
   if (lastSyncedAt === null) return null;
