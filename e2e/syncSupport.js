@@ -1,9 +1,8 @@
 const { openApp, pressControl } = require('./support');
 
-/** Opens `scenario` with the dev panel's handle transparent, and turns sync on in Settings. */
+/** Opens `scenario` with the dev panel, and turns sync on in Settings. */
 async function openAppWithSync(page, scenario) {
   await openApp(page, { scenario, hasPanel: true });
-  await page.addStyleTag({ content: '[aria-label="Open dev panel"] { opacity: 0 }' });
   await pressControl(page, 'Settings', 'tab');
   await pressControl(page, 'Cloud sync', 'switch');
   await page.getByText(/^Up to date/).waitFor();

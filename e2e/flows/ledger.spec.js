@@ -1,4 +1,4 @@
-const { expect, fillField, openApp, pressControl, test } = require('../support');
+const { expect, fillField, openApp, pressControl, swipeRow, test } = require('../support');
 
 test('a loan is added, repaid, found after a reload and completed', async ({ page }) => {
   await openApp(page);
@@ -22,21 +22,16 @@ test('a loan is added, repaid, found after a reload and completed', async ({ pag
   await expect(page.getByText('Nothing open')).toBeVisible();
 
   await pressControl(page, 'Completed', 'tab');
-  await expect(page.getByRole('button', { name: /^Lent 50.00 EUR to Sam, Settled/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Lent 50.00 EUR to Sam, Paid back/ })).toBeVisible();
 });
 
 test('a swipe returns an item', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
-  const row = page.getByRole('button', { name: /^Borrowed Ladder/ });
-  const { y } = await row.boundingBox();
 
-  await page.mouse.move(340, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(100, y + 30, { steps: 12 });
-  await page.mouse.up();
+  await swipeRow(page, /^Borrowed Ladder/);
   await pressControl(page, 'Mark returned');
 
-  await expect(row).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Borrowed Ladder/ })).toBeHidden();
 });
 
 test('dragging a sheet down closes it', async ({ page }) => {

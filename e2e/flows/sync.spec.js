@@ -6,10 +6,10 @@ test('an edit made on another device while this one is offline arrives once it i
   await pressControl(page, 'Home', 'tab');
 
   await pressDevControls(page, 'Offline', 'Edit a title');
-  await expect(page.getByRole('button', { name: /^Waiting/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Sync: Waiting/ })).toBeVisible();
   await expect(page.getByText('Edited on the tablet')).toBeHidden();
 
   await pressDevControls(page, 'Online');
   await expect(page.getByText('Edited on the tablet')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Waiting/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Sync: Waiting/ })).toBeHidden();
 });

@@ -1,4 +1,4 @@
-const { captureScreen, fillField, openApp, pressControl, test, VIEWPORTS } = require('../support');
+const { captureScreen, fillField, openApp, pressControl, runSql, swipeRow, test, VIEWPORTS } = require('../support');
 
 test('first launch', async ({ page }) => {
   await openApp(page);
@@ -22,7 +22,7 @@ test('first launch', async ({ page }) => {
   await captureScreen(page, 'home-filter-empty');
 });
 
-test('home and quick add', async ({ page }) => {
+test('home', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
   await captureScreen(page, 'home');
   await pressControl(page, 'Hide amounts');
@@ -44,13 +44,12 @@ test('home and quick add', async ({ page }) => {
   await captureScreen(page, 'home-no-results');
   await pressControl(page, 'Close search');
 
-  const { y } = await page.getByRole('button', { name: /Concert tickets/ }).boundingBox();
-  await page.mouse.move(340, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(100, y + 30, { steps: 12 });
-  await page.mouse.up();
+  await swipeRow(page, /Concert tickets/);
   await captureScreen(page, 'home-swipe');
+});
 
+test('quick add', async ({ page }) => {
+  await openApp(page, { scenario: 'sample' });
   await pressControl(page, 'Quick Add');
   await fillField(page, 'Amount', '20.00');
   await pressControl(page, 'Sam');
@@ -84,6 +83,42 @@ test('entry detail and repayments', async ({ page }) => {
   await captureScreen(page, 'entry-menu');
 });
 
+test('the confirmation of a full repayment', async ({ page }) => {
+  await openApp(page, { scenario: 'sample' });
+  await pressControl(page, /Concert tickets/);
+  await pressControl(page, 'Record repayment');
+  // The confirmation closes itself in under a second, so its timeout is suppressed.
+  await page.evaluate(() => {
+    const { setTimeout } = globalThis;
+    globalThis.setTimeout = (callback, delayMs) => (delayMs > 500 ? 0 : setTimeout(callback, delayMs));
+  });
+  await pressControl(page, 'Save and complete');
+  await page.getByText('All paid back').waitFor();
+  await captureScreen(page, 'repayment-settled');
+});
+
+test('an entry that was deleted', async ({ page }) => {
+  await openApp(page, { scenario: 'sample' });
+  await pressControl(page, /Ladder/);
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Delete entry');
+  await captureScreen(page, 'entry-delete');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Back');
+  await runSql(page, 'UPDATE entries SET deleted_at = 1');
+  await pressControl(page, /Ladder/);
+  await page.getByText('Entry not found').waitFor();
+  await captureScreen(page, 'entry-not-found');
+});
+
+test('the dev panel', async ({ page }) => {
+  await openApp(page, { scenario: 'sample', hasPanel: true });
+  await pressControl(page, 'Open dev panel');
+  await captureScreen(page, 'dev-panel');
+  await page.getByRole('button', { name: 'Use a newer app' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dev-panel-end');
+});
+
 test('completed and settings', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
   await pressControl(page, 'Completed', 'tab');
@@ -105,6 +140,8 @@ for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     await captureScreen(page, `repayment-${size}`);
     await pressControl(page, 'Close');
     await pressControl(page, 'Back');
+    await pressControl(page, 'Completed', 'tab');
+    await captureScreen(page, `completed-${size}`);
     await pressControl(page, 'Settings', 'tab');
     await captureScreen(page, `settings-${size}`);
     await pressControl(page, 'Quick Add');

@@ -1,4 +1,4 @@
-const { captureScreen, fillField, openApp, pressControl, test, VIEWPORTS } = require('../support');
+const { captureScreen, fillField, openApp, pressControl, runSql, test, VIEWPORTS } = require('../support');
 
 async function openPeopleTab(page, scenario) {
   await openApp(page, { scenario });
@@ -51,11 +51,9 @@ test('adding and deleting a person', async ({ page }) => {
   await pressControl(page, 'Delete person');
   await captureScreen(page, 'person-delete');
   await pressControl(page, 'Cancel');
-  await page.evaluate(() =>
-    globalThis.appContext.database.write((executor) => executor.run('UPDATE people SET deleted_at = 1')),
-  );
+  await runSql(page, 'UPDATE people SET deleted_at = 1');
   await pressControl(page, 'Edit');
-  await page.getByText('This person is gone').waitFor();
+  await page.getByText('Person not found').waitFor();
   await captureScreen(page, 'person-not-found');
 });
 
