@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
@@ -75,9 +75,13 @@ export default function CompletedScreen({ navigation }) {
         <SearchField label={t('entry.search')} value={searchText} onChangeText={setSearchText} className="px-4 pb-2" />
       )}
       {items.length === 0 ? (
-        <View className={`px-4 ${isArchiveEmpty ? 'flex-1' : ''}`} style={{ paddingBottom: clearance }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ flexGrow: isArchiveEmpty ? 1 : 0, paddingHorizontal: 16, paddingBottom: clearance }}
+        >
           <QueryState query={query}>{emptyState}</QueryState>
-        </View>
+        </ScrollView>
       ) : (
         <FlashList
           ref={listRef}

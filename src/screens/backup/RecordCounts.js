@@ -21,7 +21,7 @@ export default function RecordCounts({ counts }) {
         <AppText variant="title" color={count > 0 ? 'foreground' : 'foreground-muted'} maxFontSizeMultiplier={1.2}>
           {formatInteger(count)}
         </AppText>
-        <AppText variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.5}>
+        <AppText variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
       </View>

@@ -1,12 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
+import { useAnnouncement } from '../../components/useAnnouncement';
 
 /** A centred icon, title and message above full-width `children`. It is announced, because the route does not change. */
 export default function StatusMessage({ icon, tone, title, message, children }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View className="grow justify-center">

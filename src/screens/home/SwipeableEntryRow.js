@@ -35,9 +35,11 @@ function SwipeableEntryRow({ entry, isAmountHidden, onAction }) {
   const isSwiped = swipedEntryId === entry.id;
   const actions = getRowActions(entry);
 
+  // `reset` does not call `onSwipeableClose`, so a recycled row clears the id itself.
+  if (swipedEntryId !== null && !isSwiped) setSwipedEntryId(null);
   useEffect(() => {
-    if (swipedEntryId !== null && !isSwiped) swipeableRef.current.reset();
-  }, [swipedEntryId, isSwiped]);
+    swipeableRef.current.reset();
+  }, [entry.id]);
 
   function runSwipeAction(name) {
     swipeableRef.current.close();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 
 const TONES_BY_PERMISSION = { granted: 'lent', denied: 'warning', undetermined: 'neutral' };
@@ -8,6 +9,7 @@ const TONES_BY_PERMISSION = { granted: 'lent', denied: 'warning', undetermined: 
 export default function NotificationStatusRow() {
   const { t } = useTranslation();
   const { permission, changePermission } = useNotificationPermission();
+  const isCompact = useCompactLayout();
   const title = t('reminders.permission.title');
   if (!permission) return <ListRow icon="notifications-outline" title={title} />;
 
@@ -19,7 +21,8 @@ export default function NotificationStatusRow() {
       title={title}
       subtitle={hint}
       accessibilityLabel={[title, status, hint].filter(Boolean).join(', ')}
-      trailing={<Badge label={status} tone={TONES_BY_PERMISSION[permission]} />}
+      value={isCompact ? status : null}
+      trailing={isCompact ? undefined : <Badge label={status} tone={TONES_BY_PERMISSION[permission]} />}
       onPress={changePermission}
     />
   );

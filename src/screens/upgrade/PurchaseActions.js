@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from './usePrice';
 
@@ -17,10 +16,7 @@ function PurchaseNotice({ error, isNotFound }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const message = isNotFound ? t('restorePurchase.notFound') : formatError(error);
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   if (isNotFound) return <Banner tone="neutral" message={message} />;

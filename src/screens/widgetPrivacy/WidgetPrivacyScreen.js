@@ -5,6 +5,7 @@ import { playSaveHaptic } from '../../components/haptics';
 import ScrollScreen from '../../components/ScrollScreen';
 import SectionLabel from '../../components/SectionLabel';
 import StackHeader from '../../components/StackHeader';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { WIDGET_PRIVACY_MODES } from '../../domain/snapshots';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
@@ -17,6 +18,7 @@ import PrivacyModeCard from './PrivacyModeCard';
 
 export default function WidgetPrivacyScreen() {
   const { t } = useTranslation();
+  const isCompact = useCompactLayout();
   const today = useLedgerStore((state) => state.today);
   const selectedMode = useLedgerStore((state) => state.settings.widgetPrivacy);
   // `today` is a parameter so that the previews reload at midnight.
@@ -66,9 +68,9 @@ export default function WidgetPrivacyScreen() {
       </View>
 
       <SectionLabel label={t('widgetPrivacy.smallWidget')} />
-      <View className="flex-row items-center gap-4">
+      <View className={`gap-4 ${isCompact ? 'items-start' : 'flex-row items-center'}`}>
         <CountsPreview content={contentByMode.counts_only} />
-        <AppText color="foreground-muted" className="flex-1">
+        <AppText color="foreground-muted" className="shrink">
           {t('widgetPrivacy.smallWidgetNote')}
         </AppText>
       </View>
