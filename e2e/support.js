@@ -30,8 +30,10 @@ async function openApp(page, { scenario = '', hasPanel = false } = {}) {
 }
 
 /** Clicks the control with this exact name, or a name that matches a RegExp. */
-function pressControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true }).click();
+async function pressControl(page, name, role = 'button') {
+  // Playwright would retry a blocked click, but it scrolls the screen between attempts.
+  await page.getByTestId('doubleTapGuard').waitFor({ state: 'detached' });
+  await page.getByRole(role, { name, exact: true }).click();
 }
 
 function fillField(page, name, text) {

@@ -38,9 +38,9 @@ test('home', async ({ page }) => {
   await pressControl(page, 'Undo');
 
   await pressControl(page, 'Search');
-  await fillField(page, 'Search people, titles and notes', 'sam');
+  await fillField(page, 'Search names, titles, notes', 'sam');
   await captureScreen(page, 'home-search');
-  await fillField(page, 'Search people, titles and notes', 'canoe');
+  await fillField(page, 'Search names, titles, notes', 'canoe');
   await captureScreen(page, 'home-no-results');
   await pressControl(page, 'Close search');
 

@@ -79,7 +79,7 @@ describe('Completed', () => {
   test('filters by the search text', async () => {
     await openArchive();
 
-    await fillField('Search people, titles and notes', 'tent');
+    await fillField('Search names, titles, notes', 'tent');
 
     expect(screen.getAllByRole('button', { name: /to Sam/ })).toEqual([screen.getByRole('button', { name: /Tent/ })]);
   });

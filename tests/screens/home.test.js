@@ -79,7 +79,7 @@ describe('totals and filters', () => {
     await renderHome({}, { ...LADDER, note: 'For the café ceiling' });
     await pressControl('Search');
 
-    await fillField('Search people, titles and notes', 'CAFE');
+    await fillField('Search names, titles, notes', 'CAFE');
 
     expect(screen.getAllByRole('button', { name: /^(Lent|Borrowed) / })).toEqual([getRow(/Ladder/)]);
   });
@@ -88,7 +88,7 @@ describe('totals and filters', () => {
     await renderHome({});
     await pressControl('Search');
 
-    await fillField('Search people, titles and notes', 'canoe');
+    await fillField('Search names, titles, notes', 'canoe');
 
     expect(screen.getByText('No person, title or note here contains “canoe”.')).toBeOnTheScreen();
   });
