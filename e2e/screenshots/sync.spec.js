@@ -53,6 +53,15 @@ test('sync states', async ({ page }) => {
   await captureScreen(page, 'settings-sync-small');
 });
 
+test('an entry that two devices repaid', async ({ page }) => {
+  await openAppWithSync(page, 'sample');
+  await pressDevControls(page, 'Repay too much');
+  await pressControl(page, 'Completed', 'tab');
+  await pressControl(page, /Concert tickets/);
+  await expect(page.getByText(/^70.00 EUR more than owed/)).toBeVisible();
+  await captureScreen(page, 'entry-overpaid');
+});
+
 test('unmatched repayments', async ({ page }) => {
   await openAppWithSync(page, 'sample');
   await pressDevControls(page, 'Repay a deleted entry', 'Repay in the old currency', 'Offline');

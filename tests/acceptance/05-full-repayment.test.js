@@ -25,7 +25,7 @@ test('moves the entry to Completed when the remaining 30.00 is repaid', async ()
   expect(screen.getByText('Nothing open')).toBeOnTheScreen();
   await pressControl('Completed', 'tab');
   expect(
-    screen.getByRole('button', { name: 'Lent 50.00 EUR to Sam, Concert tickets, Settled 10 Jan' }),
+    screen.getByRole('button', { name: 'Lent 50.00 EUR to Sam, Concert tickets, Paid back 10 Jan' }),
   ).toBeOnTheScreen();
 });
 

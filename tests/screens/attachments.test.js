@@ -37,7 +37,7 @@ describe('the gallery', () => {
     await pressControl('Add photo');
     await pressControl('Choose from your library');
 
-    expect(screen.getByText('An entry can have 10 photos at most.')).toBeOnTheScreen();
+    expect(screen.getByText('An entry can have 10 photos and receipts at most.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add photo' })).not.toBeOnTheScreen();
   });
 

@@ -20,9 +20,9 @@ test('previews what a partial payment does to each entry', async () => {
 
   await fillField('Amount', '10');
 
-  expect(screen.getByLabelText('Dinner, Lent, 5.00 offset · 7.00 paid, Completed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Dinner, Lent, 5.00 offset · 7.00 paid, Will complete')).toBeOnTheScreen();
   expect(screen.getByLabelText('Taxi, Lent, 3.00 paid, 5.00 left')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Coffee, Borrowed, 5.00 offset, Completed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Coffee, Borrowed, 5.00 offset, Will complete')).toBeOnTheScreen();
 });
 
 test('completes every entry with the offset and the suggested payment', async () => {
