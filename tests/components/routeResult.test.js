@@ -1,4 +1,9 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  StackActions,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
@@ -11,6 +16,7 @@ const pickerRef = createRef();
 
 function FormScreen() {
   const openRoute = useOpenRoute();
+  usePreventRemove(true, () => {});
   useImperativeHandle(formRef, () => ({ openRoute }));
   return null;
 }
@@ -21,21 +27,23 @@ function PickerScreen() {
   return null;
 }
 
-function EntryScreen() {
+function EmptyScreen() {
   return null;
 }
 
-/** Opens the picker over the form, and returns the mock that receives its result. */
+/** Opens the picker over a form with unsaved input, and returns the mock that receives its result. */
 async function openPicker() {
   render(
     <NavigationContainer ref={navigationRef}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={EmptyScreen} />
         <Stack.Screen name="Form" component={FormScreen} />
         <Stack.Screen name="Picker" component={PickerScreen} />
-        <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="Entry" component={EmptyScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
   );
+  await act(async () => navigationRef.navigate('Form'));
   const onResult = jest.fn();
   await act(async () => {
     formRef.current.openRoute('Picker').then(onResult);
@@ -47,7 +55,7 @@ function getRouteNames() {
   return navigationRef.getRootState().routes.map(({ name }) => name);
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 test('resolves with null after a back action', async () => {
@@ -69,11 +77,20 @@ test('delivers the first of two results', async () => {
   expect(onResult).toHaveBeenCalledWith('2027-01-17');
 });
 
+test('delivers the result after the form below has prevented closing both', async () => {
+  const onResult = await openPicker();
+  await act(async () => navigationRef.dispatch(StackActions.popTo('Home')));
+
+  await act(async () => pickerRef.current.closeWithResult('2027-01-17'));
+
+  expect(onResult).toHaveBeenCalledWith('2027-01-17');
+});
+
 test('removes a picker that closes under a pushed screen', async () => {
   await openPicker();
   await act(async () => navigationRef.navigate('Entry'));
 
   await act(async () => pickerRef.current.closeWithResult('2027-01-17'));
 
-  expect(getRouteNames()).toEqual(['Form', 'Entry']);
+  expect(getRouteNames()).toEqual(['Home', 'Form', 'Entry']);
 });
