@@ -37,5 +37,5 @@ export default function DoubleTapGuard() {
     };
   }, [navigation]);
 
-  return isActive ? <View collapsable={false} className="absolute inset-0" /> : null;
+  return isActive ? <View testID="doubleTapGuard" collapsable={false} className="absolute inset-0" /> : null;
 }
