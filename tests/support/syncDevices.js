@@ -1,5 +1,5 @@
 import { createFakeSyncStore } from '../../dev/fakes/syncStore';
-import { getPhotoPath } from '../../src/domain/sync/records';
+import { getPhotoPath } from '../../src/domain/filePaths';
 import { updateEntry } from '../../src/services/entries';
 import { updateSettings } from '../../src/services/settings';
 import { createTestContext } from './testContext';

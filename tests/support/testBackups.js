@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { selectBackupPage } from '../../src/db/backup';
-import { getPhotoPath, RECORD_TYPES } from '../../src/domain/sync/records';
+import { getPhotoPath } from '../../src/domain/filePaths';
+import { RECORD_TYPES } from '../../src/domain/sync/records';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { pickBackupFile, previewRestore, restoreBackup } from '../../src/services/backup/restoreBackup';
 import { addTestPhoto } from './syncDevices';
