@@ -29,11 +29,17 @@ async function openApp(page, { scenario = '', hasPanel = false } = {}) {
   await page.getByRole('tab', { name: 'Home' }).waitFor({ timeout: 60_000 });
 }
 
+/** Playwright would retry a click that the double tap guard blocks, but it scrolls the screen between attempts. */
+async function waitUntilTappable(page, control) {
+  await control.waitFor();
+  await page.getByTestId('doubleTapGuard').waitFor({ state: 'detached' });
+}
+
 /** Clicks the control with this exact name, or a name that matches a RegExp. */
 async function pressControl(page, name, role = 'button') {
-  // Playwright would retry a blocked click, but it scrolls the screen between attempts.
-  await page.getByTestId('doubleTapGuard').waitFor({ state: 'detached' });
-  await page.getByRole(role, { name, exact: true }).click();
+  const control = page.getByRole(role, { name, exact: true });
+  await waitUntilTappable(page, control);
+  await control.click();
 }
 
 function fillField(page, name, text) {
@@ -69,4 +75,15 @@ async function captureScreen(page, name) {
 
 const VIEWPORTS = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
 
-module.exports = { captureScreen, expect, fillField, openApp, pressControl, runSql, swipeRow, test, VIEWPORTS };
+module.exports = {
+  captureScreen,
+  expect,
+  fillField,
+  openApp,
+  pressControl,
+  runSql,
+  swipeRow,
+  test,
+  VIEWPORTS,
+  waitUntilTappable,
+};

@@ -77,7 +77,7 @@ export default function ReminderControls({ onClose }) {
     onClose();
   }
 
-  function respond(type) {
+  function sendResponse(type) {
     notifications.respond(notification, type);
     onClose();
   }
@@ -99,7 +99,7 @@ export default function ReminderControls({ onClose }) {
             ))}
           </View>
         )}
-        {notification && <NotificationPreview notification={notification} onRespond={respond} />}
+        {notification && <NotificationPreview notification={notification} onRespond={sendResponse} />}
         <GroupCard>
           {requests.length === 0 && <ListRow title="Nothing is scheduled" />}
           {visibleRequests.map((request) => (

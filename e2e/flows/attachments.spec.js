@@ -1,5 +1,5 @@
 const { attachPictures, renderPicture } = require('../pictures');
-const { expect, fillField, openApp, pressControl, test } = require('../support');
+const { expect, fillField, openApp, pressControl, test, waitUntilTappable } = require('../support');
 
 const LOCATION_TEXT = 'GPS 52.52N 13.40E';
 
@@ -54,6 +54,7 @@ test('zooms the viewer on a double tap', async ({ page }) => {
   await startEntryWithPhoto(page);
   await pressControl(page, 'Photo 1 of 1');
   const image = page.getByRole('img', { name: 'Photo 1 of 1' });
+  await waitUntilTappable(page, image.locator('img'));
 
   await image.dblclick({ delay: 40 });
 
