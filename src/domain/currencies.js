@@ -7,11 +7,13 @@ const NON_CIRCULATING_CODES = new Set(
 );
 
 // ISO 4217 gained XCG after the package's table was published.
-const ADDITIONAL_CURRENCIES = [{ code: 'XCG', currency: 'Caribbean Guilder', digits: 2 }];
+const ADDITIONAL_CURRENCIES = [
+  { code: 'XCG', currency: 'Caribbean Guilder', digits: 2, countries: ['Curaçao', 'Sint Maarten'] },
+];
 
 export const CURRENCIES = [...iso4217Currencies, ...ADDITIONAL_CURRENCIES]
   .filter(({ code }) => !NON_CIRCULATING_CODES.has(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency.trim(), decimalPlaces: digits }))
+  .map(({ code, currency, digits, countries }) => ({ code, name: currency.trim(), decimalPlaces: digits, countries }))
   .sort((first, second) => (first.code < second.code ? -1 : 1));
 
 const CURRENCIES_BY_CODE = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
@@ -26,13 +28,11 @@ export function getDecimalPlaces(code) {
   return CURRENCIES_BY_CODE.get(code).decimalPlaces;
 }
 
-/** Returns the currencies whose code or name contains `searchText`, code matches first. */
+/** Returns the currencies that match `searchText`: by code first, then by name, then by country. */
 export function searchCurrencies(searchText) {
   const query = normalizeSearchText(searchText);
   const matchesCode = ({ code }) => code.toLowerCase().startsWith(query);
-  const matchesText = ({ code, name }) => normalizeSearchText(`${code} ${name}`).includes(query);
-  return [
-    ...CURRENCIES.filter(matchesCode),
-    ...CURRENCIES.filter((currency) => !matchesCode(currency) && matchesText(currency)),
-  ];
+  const matchesName = ({ code, name }) => normalizeSearchText(`${code} ${name}`).includes(query);
+  const matchesCountry = ({ countries }) => countries.some((country) => normalizeSearchText(country).startsWith(query));
+  return [...new Set([matchesCode, matchesName, matchesCountry].flatMap((isMatch) => CURRENCIES.filter(isMatch)))];
 }

@@ -48,3 +48,7 @@ test.each([
 test('lists a currency whose code matches before those whose name does', () => {
   expect(searchCurrencies('ron').map(({ code }) => code)).toEqual(['RON', 'DKK', 'ISK', 'NOK', 'SEK']);
 });
+
+test('finds a currency by a country that its name omits', () => {
+  expect(searchCurrencies('japan').map(({ code }) => code)).toEqual(['JPY']);
+});

@@ -1,7 +1,5 @@
 import { MUTABLE_FIELDS } from '../fieldTimestamps';
 
-export { getPhotoPath } from '../filePaths';
-
 // A record is the form in which sync and backup exchange one row; docs/sync.md specifies it.
 
 export const RECORD_SCHEMA_VERSION = 1;
