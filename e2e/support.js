@@ -49,6 +49,7 @@ function fillField(page, name, text) {
 /** Drags the Home row named `name` to the left, which reveals its actions. */
 async function swipeRow(page, name) {
   const row = page.getByRole('button', { name });
+  await waitUntilTappable(page, row);
   await row.hover();
   const { y } = await row.boundingBox();
   await page.mouse.move(340, y + 30);

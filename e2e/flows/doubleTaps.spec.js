@@ -1,4 +1,4 @@
-const { expect, fillField, openApp, pressControl, test } = require('../support');
+const { expect, fillField, openApp, pressControl, test, waitUntilTappable } = require('../support');
 
 const TAP_INTERVAL_MS = 120;
 const SETTLE_DURATION_MS = 1000;
@@ -6,6 +6,7 @@ const SETTLE_DURATION_MS = 1000;
 /** Taps near the right end of a button twice, whatever lies there at the second tap. */
 async function doubleTapControl(page, name) {
   const control = page.getByRole('button', { name, exact: true });
+  await waitUntilTappable(page, control);
   await control.hover();
   const { x, y, width, height } = await control.boundingBox();
   await page.mouse.click(x + width - 30, y + height / 2);

@@ -39,7 +39,8 @@ test('dragging a sheet down closes it', async ({ page }) => {
   await pressControl(page, 'Quick Add');
   const heading = page.getByRole('heading', { name: 'Quick Add' });
 
-  await heading.click();
+  await page.getByTestId('doubleTapGuard').waitFor({ state: 'detached' });
+  await heading.hover();
   const { y } = await heading.boundingBox();
   await page.mouse.down();
   await page.mouse.move(200, y + 250, { steps: 12 });
