@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { useColors } from './useColors';
 
@@ -16,7 +17,7 @@ const CLASSES_BY_VARIANT = {
 };
 
 /** All text. `color` is a theme token; `className` is for layout and alignment only. */
-export default function AppText({ variant = 'body', color = 'foreground', className = '', style, ...textProps }) {
+function AppText({ variant = 'body', color = 'foreground', className = '', style, ...textProps }) {
   const colors = useColors();
   return (
     <Text
@@ -27,3 +28,5 @@ export default function AppText({ variant = 'body', color = 'foreground', classN
     />
   );
 }
+
+export default memo(AppText);

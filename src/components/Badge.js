@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from './AppText';
 import { TONES } from './tones';
 
 /** A short status label on a tinted background. */
-export default function Badge({ label, tone = 'primary' }) {
+function Badge({ label, tone = 'primary' }) {
   return (
     <View className={`rounded-lg px-1.5 py-0.5 ${TONES[tone].subtleClass}`}>
       <AppText variant="badge" color={TONES[tone].color}>
@@ -12,3 +13,5 @@ export default function Badge({ label, tone = 'primary' }) {
     </View>
   );
 }
+
+export default memo(Badge);

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Icon from './Icon';
 import { TONES } from './tones';
 
 /** An icon on a tinted square or circle. `tone` is a key of `TONES`. */
-export default function IconTile({ icon, tone = 'primary', size = 44, isRound = false }) {
+function IconTile({ icon, tone = 'primary', size = 44, isRound = false }) {
   return (
     <View
       className={`items-center justify-center ${isRound ? 'rounded-full' : 'rounded-tile'} ${TONES[tone].subtleClass}`}
@@ -13,3 +14,5 @@ export default function IconTile({ icon, tone = 'primary', size = 44, isRound = 
     </View>
   );
 }
+
+export default memo(IconTile);

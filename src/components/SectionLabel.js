@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from './AppText';
 
@@ -5,7 +6,7 @@ import AppText from './AppText';
  * The uppercase heading of a section, with an optional `count`. It includes the space above and below it;
  * `isAfterRows` allows for the 8 points below each list row.
  */
-export default function SectionLabel({ label, count = null, color = 'primary-text', isAfterRows = false }) {
+function SectionLabel({ label, count = null, color = 'primary-text', isAfterRows = false }) {
   return (
     <View
       accessible
@@ -25,3 +26,5 @@ export default function SectionLabel({ label, count = null, color = 'primary-tex
     </View>
   );
 }
+
+export default memo(SectionLabel);
