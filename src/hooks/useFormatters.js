@@ -1,15 +1,18 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../domain/calendarDates';
 import { formatDate, formatTime, needsYear } from '../domain/dateFormats';
 import { formatAmount, formatAmountNumber } from '../domain/money';
 import { getNumberSymbols } from '../domain/numberSymbols';
+import { i18n } from '../locales/i18n';
 import { useLedgerStore } from '../store/ledgerStore';
 
 const MAX_RELATIVE_FUTURE_DAYS = 6;
 const MAX_RELATIVE_PAST_DAYS = 30;
 
-function createFormatters(t, { languageTag: locale, uses24HourClock }, today) {
+// Every list row formats text, and `useTranslation` copies the i18next instance for each component that calls it.
+const { t } = i18n;
+
+function createFormatters({ languageTag: locale, uses24HourClock }, today) {
   const formatters = {
     today,
     locale,
@@ -61,8 +64,7 @@ function createFormatters(t, { languageTag: locale, uses24HourClock }, today) {
 
 /** Returns `today`, `locale`, and functions that format values for the device's locale. */
 export function useFormatters() {
-  const { t } = useTranslation();
   const locale = useLedgerStore((state) => state.locale);
   const today = useLedgerStore((state) => state.today);
-  return useMemo(() => createFormatters(t, locale, today), [t, locale, today]);
+  return useMemo(() => createFormatters(locale, today), [locale, today]);
 }

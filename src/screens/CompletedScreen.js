@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
+import RecycledList from '../components/RecycledList';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import SectionLabel from '../components/SectionLabel';
@@ -83,17 +83,14 @@ export default function CompletedScreen({ navigation }) {
           <QueryState query={query}>{emptyState}</QueryState>
         </ScrollView>
       ) : (
-        <FlashList
+        <RecycledList
           ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.id}
           getItemType={(item) => (item.month ? 'header' : 'entry')}
           onEndReached={query.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance }}
+          bottomPadding={clearance}
         />
       )}
     </Screen>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import InlineError from '../../components/InlineError';
+import RecycledList from '../../components/RecycledList';
 import Screen from '../../components/Screen';
 import SectionLabel from '../../components/SectionLabel';
 import StackHeader from '../../components/StackHeader';
@@ -133,14 +133,13 @@ export default function RestorePreview({ flow }) {
   return (
     <Screen>
       <StackHeader title={t('backup.title')} />
-      <FlashList
+      <RecycledList
         data={deletedRecords}
         extraData={selectedKeys}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        bottomPadding={16}
       />
       <View className="gap-2 px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
         <InlineError message={formatError(flow.error)} />

@@ -27,7 +27,7 @@ export default function HomeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
   const listRef = useRef(null);
-  const { isRowMotionActive, startRowMotion } = useRowMotion(listRef);
+  const { animatedRange, startRowMotion } = useRowMotion(listRef);
   const [direction, setDirection] = useResettableState('all', route.params);
   // `searchText` is null while the search input is closed.
   const [searchText, setSearchText] = useResettableState(null, route.params);
@@ -87,7 +87,7 @@ export default function HomeScreen({ navigation, route }) {
         onChangeSearchText={setSearchText}
       />
       {hasEntries ? (
-        <RowMotionContext value={isRowMotionActive}>
+        <RowMotionContext value={animatedRange}>
           <OpenEntryList
             listRef={listRef}
             entries={entries}

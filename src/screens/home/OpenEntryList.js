@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import RecycledList from '../../components/RecycledList';
 import SectionLabel from '../../components/SectionLabel';
 import { useTabBarLayout } from '../../components/useTabBarLayout';
 import { groupByDueSection } from '../../domain/dueDates';
@@ -43,7 +43,7 @@ export default function OpenEntryList({ listRef, entries, isAmountHidden, header
   );
 
   return (
-    <FlashList
+    <RecycledList
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -52,10 +52,7 @@ export default function OpenEntryList({ listRef, entries, isAmountHidden, header
       CellRendererComponent={AnimatedCell}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance }}
+      bottomPadding={clearance}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
+import RecycledList from '../../components/RecycledList';
 import SearchField from '../../components/SearchField';
 import SectionLabel from '../../components/SectionLabel';
 import Sheet from '../../components/Sheet';
@@ -52,14 +52,11 @@ export default function CurrencyPickerSheet({ route }) {
       />
       <View className="flex-1">
         {!isLoading && (
-          <FlashList
+          <RecycledList
             data={items}
             renderItem={renderItem}
             keyExtractor={(item) => item.section ?? item.code}
             getItemType={(item) => (item.section ? 'header' : 'currency')}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: 16 }}
             ListEmptyComponent={
               <EmptyState
                 icon="search-outline"

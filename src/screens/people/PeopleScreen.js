@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import RecycledList from '../../components/RecycledList';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import SectionLabel from '../../components/SectionLabel';
@@ -75,7 +75,6 @@ export default function PeopleScreen({ navigation, route }) {
     );
   }
 
-  const contentStyle = { paddingHorizontal: 16, paddingBottom: clearance };
   const hasSearchField = query.isLoading || personCount > 0 || searchText !== '';
   return (
     <Screen>
@@ -90,23 +89,20 @@ export default function PeopleScreen({ navigation, route }) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={{ ...contentStyle, flexGrow: hasSearchField ? 0 : 1 }}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance, flexGrow: hasSearchField ? 0 : 1 }}
         >
           <QueryState query={query}>
             <EmptyListState searchText={query.params?.searchText} onAdd={openEditor} />
           </QueryState>
         </ScrollView>
       ) : (
-        <FlashList
+        <RecycledList
           ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.id}
           getItemType={(item) => (item.labelKey ? 'header' : 'person')}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={contentStyle}
+          bottomPadding={clearance}
         />
       )}
     </Screen>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ErrorState from '../../components/ErrorState';
+import RecycledList from '../../components/RecycledList';
 import SectionLabel from '../../components/SectionLabel';
 import { useTabBarLayout } from '../../components/useTabBarLayout';
 import { useCompletedEntries } from '../../hooks/useCompletedEntries';
@@ -43,7 +43,7 @@ export default function PersonEntryList({ detail, header }) {
   }
 
   return (
-    <FlashList
+    <RecycledList
       data={items}
       renderItem={renderItem}
       // The two sections load separately, so an entry whose status changes can be in both for one render.
@@ -52,8 +52,7 @@ export default function PersonEntryList({ detail, header }) {
       ListHeaderComponent={header}
       ListFooterComponent={completedQuery.error && <ErrorState onRetry={completedQuery.retry} />}
       onEndReached={completedQuery.loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance }}
+      bottomPadding={clearance}
     />
   );
 }

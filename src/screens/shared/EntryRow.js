@@ -25,27 +25,30 @@ function useRowText(entry, { showsPerson, isAmountHidden }) {
   const title = isMoney && hasCustomTitle(entry) ? entry.title : null;
   // A completed row has room for one date, that of its completion.
   const date = entry.status === 'open' ? formatDate(entry.lentOn) : null;
+  const subject = getSubject(entry);
+  const status = getStatus(entry);
+  const spokenStatus = entry.status === 'open' ? getStatus(entry, { isStandalone: true }) : status;
 
   const sentence = t('entry.rowLabel', {
     context: entry.direction,
     name,
-    subject: hidesAmount ? t('entry.hiddenAmountLabel') : getSubject(entry),
+    subject: hidesAmount ? t('entry.hiddenAmountLabel') : subject,
   });
-  const accessibilityLabel = [sentence, title, getStatus(entry, { isStandalone: true }).label]
-    .filter(Boolean)
-    .join(', ');
-  const subject = hidesAmount ? t('entry.hiddenAmount') : getSubject(entry);
-  if (!showsPerson)
-    return { accessibilityLabel, heading: getTitle(entry), value: isMoney ? subject : null, caption: date };
-  return { accessibilityLabel, heading: name, value: subject, caption: title ?? (date && t('entry.since', { date })) };
+  const value = hidesAmount ? t('entry.hiddenAmount') : subject;
+  const commonText = {
+    accessibilityLabel: [sentence, title, spokenStatus.label].filter(Boolean).join(', '),
+    direction: t(`entry.direction.${entry.direction}`),
+    status,
+  };
+  if (!showsPerson) return { ...commonText, heading: getTitle(entry), value: isMoney ? value : null, caption: date };
+  return { ...commonText, heading: name, value, caption: title ?? (date && t('entry.since', { date })) };
 }
 
 /** An open or completed entry in a list. Without `showsPerson`, the title leads. Other props go to the Pressable. */
 export default function EntryRow({ entry, showsPerson = true, isAmountHidden = false, ...pressableProps }) {
-  const { t } = useTranslation();
   const isCompact = useCompactLayout();
-  const { accessibilityLabel, heading, value, caption } = useRowText(entry, { showsPerson, isAmountHidden });
-  const status = useEntryText().getStatus(entry);
+  const text = useRowText(entry, { showsPerson, isAmountHidden });
+  const { accessibilityLabel, heading, value, direction, caption, status } = text;
   const isOpen = entry.status === 'open';
   const isMoney = entry.kind === 'money';
   const repaidFraction = isMoney && isOpen ? 1 - entry.remainingMinor / entry.amountMinor : 0;
@@ -81,7 +84,7 @@ export default function EntryRow({ entry, showsPerson = true, isAmountHidden = f
             <View
               className={`grow flex-row items-center gap-1.5 overflow-hidden ${isCompact ? 'basis-full' : 'basis-[104px]'}`}
             >
-              <Badge label={t(`entry.direction.${entry.direction}`)} tone={entry.direction} />
+              <Badge label={direction} tone={entry.direction} />
               <AppText variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1">
                 {caption}
               </AppText>

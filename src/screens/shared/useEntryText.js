@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { getWallClock } from '../../domain/calendarDates';
 import { getDueGroup } from '../../domain/dueDates';
 import { hasCustomTitle } from '../../domain/entries';
 import { truncateInlineText } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { i18n } from '../../locales/i18n';
 import { useLedgerStore } from '../../store/ledgerStore';
 
 const TONES_BY_DUE_GROUP = { overdue: 'warning', today: 'primary', upcoming: 'neutral', undated: 'neutral' };
@@ -15,7 +15,7 @@ function getCompletionKind({ kind, remainingMinor }) {
 
 /** Returns functions that describe an entry, so that rows, screens and snackbars word it alike. */
 export function useEntryText() {
-  const { t } = useTranslation();
+  const { t } = i18n;
   const { today, formatAmount, formatDate, formatDueDate, formatTitle } = useFormatters();
   const timeZone = useLedgerStore((state) => state.timeZone);
 
