@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import RecycledList from '../components/RecycledList';
 import Screen from '../components/Screen';
@@ -14,9 +14,9 @@ import { useCompletedEntries } from '../hooks/useCompletedEntries';
 import { useFormatters } from '../hooks/useFormatters';
 import { useLedgerStore } from '../store/ledgerStore';
 import { usePreferencesStore } from '../store/preferencesStore';
+import EmptyTabContent from './shared/EmptyTabContent';
 import EntryRow from './shared/EntryRow';
 import NoResultsState from './shared/NoResultsState';
-import QueryState from './shared/QueryState';
 
 function insertMonthHeaders(entries, timeZone) {
   const items = [];
@@ -75,13 +75,9 @@ export default function CompletedScreen({ navigation }) {
         <SearchField label={t('entry.search')} value={searchText} onChangeText={setSearchText} className="px-4 pb-2" />
       )}
       {items.length === 0 ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ flexGrow: isArchiveEmpty ? 1 : 0, paddingHorizontal: 16, paddingBottom: clearance }}
-        >
-          <QueryState query={query}>{emptyState}</QueryState>
-        </ScrollView>
+        <EmptyTabContent query={query} hasSearchField={!isArchiveEmpty}>
+          {emptyState}
+        </EmptyTabContent>
       ) : (
         <RecycledList
           ref={listRef}

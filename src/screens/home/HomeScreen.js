@@ -1,17 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useTabBarLayout } from '../../components/useTabBarLayout';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { getHomeData } from '../../services/entryQueries';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import EmptyTabContent from '../shared/EmptyTabContent';
 import NoResultsState from '../shared/NoResultsState';
-import QueryState from '../shared/QueryState';
 import { useResettableState } from '../shared/useResettableState';
 import SyncStatusLine from '../sync/SyncStatusLine';
 import HomeEmptyState from './HomeEmptyState';
@@ -25,7 +24,6 @@ const FILTERS = ['all', 'lent', 'borrowed'];
 /** A new `route.params` object, as a link to the overdue entries sends, clears the filters and scrolls to the top. */
 export default function HomeScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { clearance } = useTabBarLayout();
   const listRef = useRef(null);
   const { animatedRange, startRowMotion } = useRowMotion(listRef);
   const [direction, setDirection] = useResettableState('all', route.params);
@@ -97,12 +95,10 @@ export default function HomeScreen({ navigation, route }) {
           />
         </RowMotionContext>
       ) : (
-        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: clearance }}>
-          <QueryState query={query}>
-            <SyncStatusLine />
-            <HomeEmptyState />
-          </QueryState>
-        </ScrollView>
+        <EmptyTabContent query={query}>
+          <SyncStatusLine />
+          <HomeEmptyState />
+        </EmptyTabContent>
       )}
     </Screen>
   );

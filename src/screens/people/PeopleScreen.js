@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -15,7 +15,7 @@ import { normalizeLine } from '../../domain/text';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { getPeopleList } from '../../services/personQueries';
 import { usePreferencesStore } from '../../store/preferencesStore';
-import QueryState from '../shared/QueryState';
+import EmptyTabContent from '../shared/EmptyTabContent';
 import { useResettableState } from '../shared/useResettableState';
 import PersonRow from './PersonRow';
 
@@ -85,16 +85,9 @@ export default function PeopleScreen({ navigation, route }) {
         <SearchField label={t('people.search')} value={searchText} onChangeText={setSearchText} className="px-4 pb-2" />
       )}
       {items.length === 0 ? (
-        // Below a search field the state stays at the top, where the keyboard does not cover its button.
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance, flexGrow: hasSearchField ? 0 : 1 }}
-        >
-          <QueryState query={query}>
-            <EmptyListState searchText={query.params?.searchText} onAdd={openEditor} />
-          </QueryState>
-        </ScrollView>
+        <EmptyTabContent query={query} hasSearchField={hasSearchField}>
+          <EmptyListState searchText={query.params?.searchText} onAdd={openEditor} />
+        </EmptyTabContent>
       ) : (
         <RecycledList
           ref={listRef}

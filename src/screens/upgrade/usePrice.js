@@ -17,10 +17,10 @@ export function usePrice() {
 
   useEffect(loadPrice, [loadPrice]);
 
-  function retry() {
+  function reloadPrice() {
     setResult(LOADING_RESULT);
     loadPrice();
   }
 
-  return { ...result, retry };
+  return { ...result, retry: reloadPrice };
 }
